@@ -1,0 +1,19 @@
+/** Formats as `1 shift` or `1,200 shifts`. */
+export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
+  return `${count.toLocaleString('en-GB')} ${count === 1 ? singular : plural}`;
+}
+
+/** Returns a case-insensitive predicate that is true for text containing every word of `query`. */
+export function createSearchMatcher(query: string): (text: string) => boolean {
+  const words = query.toLowerCase().split(/\s+/).filter(Boolean);
+  return text => {
+    const lowerCaseText = text.toLowerCase();
+    return words.every(word => lowerCaseText.includes(word));
+  };
+}
+
+/** Comparator for ISO dates, times and ids. Several times faster than `localeCompare`. */
+export function compareStrings(left: string, right: string): number {
+  if (left === right) return 0;
+  return left < right ? -1 : 1;
+}

@@ -1,0 +1,6 @@
+export * from './statements';
+export * from './calendars';
+export * from './csv';
+export * from './documents';
+export * from './invoices';
+export * from './pension';
