@@ -1,1 +1,2 @@
-export {};
+export * from './contributions';
+export * from './pensionRates';
