@@ -1,1 +1,4 @@
-export {};
+export * from './breakdowns';
+export * from './periods';
+export * from './recordsInRange';
+export * from './totals';
