@@ -1,1 +1,11 @@
-export {};
+export * from './debts';
+export * from './invoiceLists';
+export * from './invoiceNumbers';
+export * from './invoiceStatus';
+export * from './missingDetails';
+export { allocatePayment, markInvoicePaid, movePayment, recordPayment, removePayments } from './payments';
+export type { PaymentAllocation, PaymentInput } from './payments';
+export * from './readyToInvoice';
+export * from './receivedPayments';
+export * from './updateInvoice';
+export { voidInvoice } from './voidInvoice';
