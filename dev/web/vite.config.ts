@@ -1,0 +1,18 @@
+import { fileURLToPath } from 'node:url';
+import { defineConfig, mergeConfig, type UserConfig } from 'vite';
+import { createViteConfig } from '../../web/config/createViteConfig.ts';
+import { DEV_HOST, getPorts } from '../ports.ts';
+import { getHostingHeaders } from './getHostingHeaders.ts';
+
+const portOffset = Number(process.env.LOCUMFOLIO_PORT_OFFSET ?? 0);
+const ports = getPorts(portOffset);
+
+export default defineConfig(({ isPreview }) =>
+  mergeConfig(createViteConfig(new URL('main.tsx', import.meta.url)), {
+    cacheDir: fileURLToPath(new URL('../.cache/vite', import.meta.url)),
+    define: { PORT_OFFSET: portOffset },
+    build: { outDir: fileURLToPath(new URL('../dist/web', import.meta.url)), emptyOutDir: true },
+    server: { host: DEV_HOST, port: ports.web, strictPort: true },
+    preview: { port: ports.web, headers: isPreview ? getHostingHeaders(ports) : {} },
+  } satisfies UserConfig),
+);

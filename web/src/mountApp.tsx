@@ -1,0 +1,8 @@
+import type { ReactNode } from 'react';
+import { createRoot } from 'react-dom/client';
+
+export function mountApp(app: ReactNode): void {
+  const rootElement = document.getElementById('root');
+  if (!rootElement) throw new Error('index.html has no element with id "root"');
+  createRoot(rootElement).render(app);
+}

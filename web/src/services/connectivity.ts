@@ -1,0 +1,14 @@
+import type { Connectivity } from '@locumfolio/mobile/src/services/types';
+
+export const connectivity: Connectivity = {
+  onChange(listener) {
+    const notifyListener = () => listener(navigator.onLine);
+    window.addEventListener('online', notifyListener);
+    window.addEventListener('offline', notifyListener);
+    notifyListener();
+    return () => {
+      window.removeEventListener('online', notifyListener);
+      window.removeEventListener('offline', notifyListener);
+    };
+  },
+};
