@@ -1,1 +1,3 @@
-export {};
+export * from './incomeTax';
+export * from './mileageAllowance';
+export * from './taxRates';

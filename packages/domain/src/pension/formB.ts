@@ -1,0 +1,122 @@
+import { groupBy, sumBy } from 'es-toolkit';
+import { formatMonth, type IsoDate, type IsoMonth } from '../core/dates';
+import { memoizeByReference } from '../core/memoizeByReference';
+import { calculatePercentagePence } from '../core/money';
+import { compareStrings } from '../core/text';
+import type { AccountData } from '../records/accountData';
+import type { Invoice } from '../records/invoice';
+import type { FormBRow } from '../records/pensionSubmission';
+import type { Profile } from '../records/profile';
+import { getFormA } from './formA';
+import { isPartPaid, listPendingRows } from './pendingRows';
+import { getFormBDueDate, getPensionYear } from './pensionDates';
+
+interface FormBContent {
+  month: IsoMonth;
+  rows: FormBRow[];
+  employeeRatePercent: number;
+  employeeContributionPence: number;
+  additionalContributionsPence: number;
+  paymentReference: string;
+  submittedDate: IsoDate | null;
+  paidDate: IsoDate | null;
+}
+
+export type FormBStatus = 'open' | 'submitted' | 'paid';
+
+export interface FormB extends FormBContent {
+  status: FormBStatus;
+  dueDate: IsoDate;
+  pensionablePayPence: number;
+  employerContributionPence: number;
+  /** The pensionable pay on this form and the earlier forms of its pension year. */
+  cumulativePensionablePayPence: number;
+}
+
+/** Formats as `12345678LOCJAN27`. */
+export function createPaymentReference(membershipNumber: string, month: IsoMonth): string {
+  return `${membershipNumber}LOC${formatMonth(month, 'month').toUpperCase()}${month.slice(2, 4)}`;
+}
+
+function createOpenContent(profile: Profile, month: IsoMonth, rows: FormBRow[]): FormBContent {
+  const payPence = sumBy(rows, row => row.pensionablePayPence);
+  // Rounding the magnitude makes a reversal refund exactly what was paid.
+  const contributionPence = calculatePercentagePence(Math.abs(payPence), profile.pensionTierPercent);
+  return {
+    month,
+    rows: rows.sort(
+      (a, b) => compareStrings(a.paidDate, b.paidDate) || compareStrings(a.invoiceNumber, b.invoiceNumber),
+    ),
+    employeeRatePercent: profile.pensionTierPercent,
+    employeeContributionPence: payPence < 0 ? 0 - contributionPence : contributionPence,
+    additionalContributionsPence: 0,
+    paymentReference: createPaymentReference(profile.pensionMembershipNumber, month),
+    submittedDate: null,
+    paidDate: null,
+  };
+}
+
+function getStatus(content: FormBContent): FormBStatus {
+  if (content.paidDate) return 'paid';
+  return content.submittedDate ? 'submitted' : 'open';
+}
+
+/** Returns one Form B for each month that has rows or a submission, oldest first. */
+export const listFormBs = memoizeByReference((data: AccountData): FormB[] => {
+  const openContents = Object.entries(groupBy(listPendingRows(data), ({ month }) => month)).map(([month, items]) =>
+    createOpenContent(
+      data.profile,
+      month,
+      items.map(({ row }) => row),
+    ),
+  );
+  const payPenceByPensionYear = new Map<number, number>();
+
+  return [...data.pensionSubmissions.values(), ...openContents]
+    .sort((a, b) => compareStrings(a.month, b.month))
+    .map(content => {
+      const pensionYear = getPensionYear(content.month);
+      const pensionablePayPence = sumBy(content.rows, row => row.pensionablePayPence);
+      const cumulativePensionablePayPence = (payPenceByPensionYear.get(pensionYear) ?? 0) + pensionablePayPence;
+      payPenceByPensionYear.set(pensionYear, cumulativePensionablePayPence);
+      return {
+        ...content,
+        status: getStatus(content),
+        dueDate: getFormBDueDate(content.month),
+        pensionablePayPence,
+        employerContributionPence: sumBy(content.rows, row => row.employerContributionPence),
+        cumulativePensionablePayPence,
+      };
+    });
+});
+
+export function findFormB(data: AccountData, month: IsoMonth): FormB | undefined {
+  return listFormBs(data).find(formB => formB.month === month);
+}
+
+/** Negative when adjustments exceed the month's contributions. */
+export function getAmountToPayPence(formB: FormB): number {
+  return formB.employeeContributionPence + formB.additionalContributionsPence + formB.employerContributionPence;
+}
+
+export function sumFormBs(formBs: readonly FormB[]) {
+  return {
+    pensionablePayPence: sumBy(formBs, formB => formB.pensionablePayPence),
+    employeeContributionPence: sumBy(formBs, formB => formB.employeeContributionPence),
+    additionalContributionsPence: sumBy(formBs, formB => formB.additionalContributionsPence),
+    employerContributionPence: sumBy(formBs, formB => formB.employerContributionPence),
+    totalPence: sumBy(formBs, getAmountToPayPence),
+  };
+}
+
+export type FormBTotals = ReturnType<typeof sumFormBs>;
+
+/** True when `formB` has a row for work done before its own pension year, such as March work paid in May. */
+export function hasEarlierYearWork(formB: FormB): boolean {
+  return formB.rows.some(row => getPensionYear(row.firstDateWorked) < getPensionYear(formB.month));
+}
+
+/** Returns the pensioned invoices that have some money in, and join a Form B once the rest arrives. */
+export function listPartPaidPensionInvoices(data: AccountData): Invoice[] {
+  return [...data.invoices.values()].filter(invoice => isPartPaid(invoice) && getFormA(data, invoice));
+}

@@ -1,0 +1,100 @@
+import { sumBy } from 'es-toolkit';
+import { addMonths, getMonth, type IsoMonth } from '../core/dates';
+import { compareStrings } from '../core/text';
+import { convertToUkTime } from '../core/times';
+import type { AccountData } from '../records/accountData';
+import type { Invoice } from '../records/invoice';
+import type { FormBRow } from '../records/pensionSubmission';
+import { getFormA } from './formA';
+
+export interface MonthlyRow {
+  month: IsoMonth;
+  row: FormBRow;
+}
+
+/** Follows reissues from `invoiceId` to the invoice that now bills the same work. */
+export function getCurrentInvoiceId(data: AccountData, invoiceId: string): string {
+  const replacementId = data.invoices.get(invoiceId)?.replacedByInvoiceId;
+  return replacementId && data.invoices.has(replacementId) ? getCurrentInvoiceId(data, replacementId) : invoiceId;
+}
+
+/** Returns the rows of submitted forms, oldest first, keyed by the id of the invoice that now bills their work. */
+export function indexSubmittedRows(data: AccountData): Map<string, MonthlyRow[]> {
+  const index = new Map<string, MonthlyRow[]>();
+  const submissions = [...data.pensionSubmissions.values()].sort((a, b) => compareStrings(a.month, b.month));
+  for (const { month, rows } of submissions) {
+    for (const row of rows) {
+      const invoiceId = getCurrentInvoiceId(data, row.invoiceId);
+      index.set(invoiceId, [...(index.get(invoiceId) ?? []), { month, row }]);
+    }
+  }
+  return index;
+}
+
+export function isPartPaid(invoice: Invoice): boolean {
+  return invoice.status !== 'paid' && invoice.status !== 'void' && invoice.payments.some(payment => !payment.deleted);
+}
+
+function createSettledRow(data: AccountData, invoice: Invoice): FormBRow | null {
+  if (invoice.status !== 'paid' || !invoice.paidDate) return null;
+  const formA = getFormA(data, invoice);
+  if (!formA) return null;
+  return {
+    invoiceId: invoice.id,
+    invoiceNumber: invoice.number,
+    practiceCode: formA.practiceCode,
+    practiceName: invoice.snapshot.practice.name,
+    firstDateWorked: formA.firstDateWorked,
+    lastDateWorked: formA.lastDateWorked,
+    paidDate: invoice.paidDate,
+    isAdjustment: false,
+    pensionablePayPence: formA.pensionablePayPence,
+    employerContributionPence: formA.employerContributionPence,
+  };
+}
+
+/** Returns the first unsubmitted month that follows `correctedMonth` and is not before the change to `invoice`. */
+function getAdjustmentMonth(data: AccountData, invoice: Invoice, correctedMonth: IsoMonth): IsoMonth {
+  const changeMonth = getMonth(convertToUkTime(invoice.updatedAt).date);
+  let month = changeMonth > correctedMonth ? changeMonth : addMonths(correctedMonth, 1);
+  while (data.pensionSubmissions.has(month)) month = addMonths(month, 1);
+  return month;
+}
+
+function createFirstRow(data: AccountData, invoice: Invoice): MonthlyRow | null {
+  const row = createSettledRow(data, invoice);
+  if (!row) return null;
+  const month = getMonth(row.paidDate);
+  if (!data.pensionSubmissions.has(month)) return { month, row };
+  return { month: getAdjustmentMonth(data, invoice, month), row: { ...row, isAdjustment: true } };
+}
+
+function createDifferenceRow(data: AccountData, invoice: Invoice, submittedRows: MonthlyRow[]): MonthlyRow | null {
+  const lastSubmitted = submittedRows.at(-1);
+  // A part-paid invoice, such as a reissue for a larger total, is corrected once, when it is settled.
+  if (!lastSubmitted || isPartPaid(invoice)) return null;
+
+  const settledRow = createSettledRow(data, invoice);
+  const getDifference = (field: 'pensionablePayPence' | 'employerContributionPence') =>
+    (settledRow?.[field] ?? 0) - sumBy(submittedRows, ({ row }) => row[field]);
+  const pensionablePayPence = getDifference('pensionablePayPence');
+  const employerContributionPence = getDifference('employerContributionPence');
+  if (pensionablePayPence === 0 && employerContributionPence === 0) return null;
+
+  return {
+    month: getAdjustmentMonth(data, invoice, lastSubmitted.month),
+    row: { ...(settledRow ?? lastSubmitted.row), isAdjustment: true, pensionablePayPence, employerContributionPence },
+  };
+}
+
+/**
+ * Returns the rows that no submitted form holds yet. Each is what an invoice should contribute less what has been
+ * submitted for it and the invoices that it replaced, so no amount appears on two forms.
+ */
+export function listPendingRows(data: AccountData): MonthlyRow[] {
+  const submittedRowsByInvoiceId = indexSubmittedRows(data);
+  return [...data.invoices.values()].flatMap(invoice => {
+    const submittedRows = submittedRowsByInvoiceId.get(invoice.id);
+    return (submittedRows ? createDifferenceRow(data, invoice, submittedRows) : createFirstRow(data, invoice)) ?? [];
+  });
+}

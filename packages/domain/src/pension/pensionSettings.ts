@@ -1,0 +1,26 @@
+import * as z from 'zod';
+import { acceptChanges, type Action } from '../actions/action';
+import { NATIONS, PENSION_TIER_PERCENTS, type Nation } from '../records/profile';
+
+export const NATION_LABELS: Record<Nation, string> = {
+  england: 'England',
+  wales: 'Wales',
+  scotland: 'Scotland',
+  northernIreland: 'Northern Ireland',
+};
+
+export const pensionSettingsSchema = z.object({
+  nation: z.enum(NATIONS),
+  pensionEnabled: z.boolean(),
+  // NHS letters print the number as `SD 12/345678`.
+  pensionMembershipNumber: z
+    .string()
+    .transform(text => text.replace(/^\s*SD|[\s/-]/gi, ''))
+    .pipe(z.string().regex(/^(\d{8})?$/, 'Enter all 8 digits of your membership number')),
+  pensionTierPercent: z.literal(PENSION_TIER_PERCENTS),
+});
+
+export type PensionSettings = z.output<typeof pensionSettingsSchema>;
+
+export const savePensionSettings: Action<Partial<PensionSettings>> = (data, settings) =>
+  acceptChanges({ profile: { ...data.profile, ...settings } });
