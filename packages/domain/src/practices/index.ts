@@ -1,1 +1,4 @@
-export {};
+export * from './practiceActions';
+export * from './practiceForm';
+export * from './practiceLists';
+export * from './practiceStatistics';

@@ -1,1 +1,12 @@
-export {};
+export * from './amounts';
+export * from './clockChange';
+export * from './defaults';
+export * from './duration';
+export * from './indexes';
+export * from './repeats';
+export * from './saveShift';
+export * from './search';
+export * from './shiftActions';
+export * from './shiftForm';
+export * from './shiftFormValues';
+export * from './warnings';
