@@ -3,6 +3,7 @@ export * from './billing';
 export * from './calendar';
 export * from './core';
 export * from './expenses';
+export * from './exports';
 export * from './finance';
 export * from './invoices';
 export * from './notifications';

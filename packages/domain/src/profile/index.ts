@@ -1,1 +1,3 @@
-export {};
+export * from './bankDetails';
+export * from './profileForms';
+export * from './updateProfile';

@@ -1,0 +1,2 @@
+export * from './exportRanges';
+export * from './exportRecords';
