@@ -1,4 +1,8 @@
+export * from './createInvoices';
+export * from './creditMatches';
 export * from './debts';
+export * from './invoiceContent';
+export * from './invoiceForms';
 export * from './invoiceLists';
 export * from './invoiceNumbers';
 export * from './invoiceStatus';
@@ -7,5 +11,6 @@ export { allocatePayment, markInvoicePaid, movePayment, recordPayment, removePay
 export type { PaymentAllocation, PaymentInput } from './payments';
 export * from './readyToInvoice';
 export * from './receivedPayments';
+export * from './reissueInvoice';
 export * from './updateInvoice';
 export { voidInvoice } from './voidInvoice';

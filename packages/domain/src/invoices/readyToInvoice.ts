@@ -1,10 +1,10 @@
 import { groupBy, sumBy } from 'es-toolkit';
 import type { IsoDate } from '../core/dates';
 import { memoizeByReference } from '../core/memoizeByReference';
-import { compareStrings } from '../core/text';
 import type { AccountData } from '../records/accountData';
 import type { Practice } from '../records/practice';
 import { getShiftTotalPence, type Shift } from '../records/shift';
+import { compareShifts } from '../shifts/indexes';
 
 export interface PracticeWork {
   practice: Practice;
@@ -29,17 +29,9 @@ export function isShiftReadyToInvoice(shift: Shift, today: IsoDate): boolean {
   return isShiftInvoiceable(shift) && getShiftTotalPence(shift) > 0 && (shift.cancelled || shift.date <= today);
 }
 
-export function compareInvoiceShifts(left: Shift, right: Shift): number {
-  return (
-    compareStrings(left.date, right.date) ||
-    compareStrings(left.start, right.start) ||
-    compareStrings(left.id, right.id)
-  );
-}
-
 /** Lists the shifts that can go on an invoice, future ones included, oldest first. */
 export const listInvoiceableShifts = memoizeByReference((shifts: AccountData['shifts']): readonly Shift[] =>
-  [...shifts.values()].filter(isShiftInvoiceable).sort(compareInvoiceShifts),
+  [...shifts.values()].filter(isShiftInvoiceable).sort(compareShifts),
 );
 
 /** Groups `shifts` by practice, in order of practice name. */

@@ -1,0 +1,17 @@
+import * as z from 'zod';
+import { dateInput, positivePenceInput } from '../core/inputFields';
+
+export const paymentFormSchema = z.object({
+  invoiceIds: z.array(z.string()).min(1, 'Tick at least one invoice'),
+  amountPence: positivePenceInput,
+  date: dateInput,
+});
+
+export type PaymentFormValues = z.input<typeof paymentFormSchema>;
+
+export const reminderFormSchema = z.object({
+  subject: z.string().trim().min(1, 'Enter a subject').max(200, 'Use 200 characters or fewer'),
+  body: z.string().trim().min(1, 'Write a message').max(2000, 'Use 2,000 characters or fewer'),
+});
+
+export type ReminderFormValues = z.input<typeof reminderFormSchema>;
