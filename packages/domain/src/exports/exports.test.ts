@@ -1,4 +1,10 @@
-import { createTestAccount, createTestExpense, createTestInvoice, createTestPayment, createTestShift } from '../testing';
+import {
+  createTestAccount,
+  createTestExpense,
+  createTestInvoice,
+  createTestPayment,
+  createTestShift,
+} from '../testing';
 import { getExportPresetRange, listTaxYearsInRange, moveRangeBound } from './exportRanges';
 import { listExportInvoices, listExportShifts } from './exportRecords';
 
