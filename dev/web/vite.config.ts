@@ -1,10 +1,11 @@
 import { fileURLToPath } from 'node:url';
 import { defineConfig, mergeConfig, type UserConfig } from 'vite';
 import { createViteConfig } from '../../web/config/createViteConfig.ts';
+import { readPortOffset } from '../emulatorEnvironment.ts';
 import { DEV_HOST, getPorts } from '../ports.ts';
 import { getHostingHeaders } from './getHostingHeaders.ts';
 
-const portOffset = Number(process.env.LOCUMFOLIO_PORT_OFFSET ?? 0);
+const portOffset = readPortOffset();
 const ports = getPorts(portOffset);
 
 export default defineConfig(({ isPreview }) =>

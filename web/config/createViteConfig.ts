@@ -41,6 +41,6 @@ export function createViteConfig(entryUrl: URL): UserConfig {
     plugins: [createHtmlTagsPlugin(entryPath), rnw(), VitePWA(PWA_OPTIONS)],
     optimizeDeps: { entries: [entryPath] },
     // The Content-Security-Policy allows no font or script in a data: URL.
-    build: { assetsInlineLimit: 0, chunkSizeWarningLimit: 2000 },
+    build: { sourcemap: 'hidden', assetsInlineLimit: 0, chunkSizeWarningLimit: 2000 },
   };
 }

@@ -1,0 +1,5 @@
+export { expect } from '@playwright/test';
+export * from './accessibility';
+export * from './accounts';
+export * from './downloads';
+export * from './test';
