@@ -4,3 +4,4 @@ export * from './csv';
 export * from './documents';
 export * from './invoices';
 export * from './pension';
+export * from './diary';

@@ -1,6 +1,7 @@
 export * from './amounts';
 export * from './clockChange';
 export * from './defaults';
+export * from './diary';
 export * from './duration';
 export * from './indexes';
 export * from './repeats';

@@ -1,0 +1,58 @@
+import { chunk, range } from 'es-toolkit';
+import { getMonth, getMonthRange, getWeekday, type IsoDate, type IsoMonth } from '../core/dates';
+import type { Shift } from '../records/shift';
+import { sumEarnedPence } from './amounts';
+import { groupShifts } from './indexes';
+
+const DAYS_PER_WEEK = 7;
+const UPCOMING_SHIFTS_IN_VIEW = 3;
+
+export interface MonthSummary {
+  month: IsoMonth;
+  shiftCount: number;
+  earnedPence: number;
+}
+
+/** A month's heading, or one of its shifts with its position within that month. */
+export type DiaryItem =
+  ({ kind: 'month' } & MonthSummary) | { kind: 'shift'; shift: Shift; isFirst: boolean; isLast: boolean };
+
+export function summarizeMonth(month: IsoMonth, shifts: readonly Shift[]): MonthSummary {
+  return { month, shiftCount: shifts.length, earnedPence: sumEarnedPence(shifts) };
+}
+
+/** Flattens `shifts`, which are earliest first, into month headings and shifts, latest first. */
+export function listDiaryItems(shifts: readonly Shift[]): DiaryItem[] {
+  const shiftsByMonth = groupShifts([...shifts].reverse(), shift => getMonth(shift.date));
+  return [...shiftsByMonth].flatMap(([month, monthShifts]): DiaryItem[] => [
+    { kind: 'month', ...summarizeMonth(month, monthShifts) },
+    ...monthShifts.map((shift, index): DiaryItem => ({
+      kind: 'shift',
+      shift,
+      isFirst: index === 0,
+      isLast: index === monthShifts.length - 1,
+    })),
+  ]);
+}
+
+/** Returns the index at which to open `items` so that the next few shifts and the latest past ones are in view. */
+export function findDiaryStartIndex(items: readonly DiaryItem[], today: IsoDate): number {
+  const upcomingIndexes = items.flatMap((item, index) =>
+    item.kind === 'shift' && item.shift.date >= today ? index : [],
+  );
+  // One item earlier, because the sticky month heading covers the top row.
+  return (upcomingIndexes.at(-UPCOMING_SHIFTS_IN_VIEW) ?? 1) - 1;
+}
+
+/** Returns the weeks of `month` from Monday to Sunday, with null for the days of other months. */
+export function listCalendarWeeks(month: IsoMonth): (IsoDate | null)[][] {
+  const { start, end } = getMonthRange(month);
+  const dayCount = Number(end.slice(-2));
+  const leadingDayCount = getWeekday(start) - 1;
+  const cellCount = Math.ceil((leadingDayCount + dayCount) / DAYS_PER_WEEK) * DAYS_PER_WEEK;
+  const cells = range(cellCount).map(index => {
+    const day = index - leadingDayCount + 1;
+    return day >= 1 && day <= dayCount ? `${month}-${String(day).padStart(2, '0')}` : null;
+  });
+  return chunk(cells, DAYS_PER_WEEK);
+}
