@@ -1,1 +1,2 @@
-export {};
+export * from './createInvoiceHtml';
+export * from './invoiceMessages';
