@@ -5,10 +5,10 @@ const BASE_PORTS = {
   firestore: 8080,
   firestoreWebsocket: 9150,
   functions: 5001,
-  eventarc: 9299,
-  tasks: 9499,
+  eventarc: 4420,
+  tasks: 4430,
   hub: 4400,
-  logging: 4500,
+  logging: 4410,
   smtp: 2525,
   inbox: 8025,
 };

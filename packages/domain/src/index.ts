@@ -1,4 +1,5 @@
 export * from './actions';
+export * from './auth';
 export * from './billing';
 export * from './calendar';
 export * from './core';

@@ -1,0 +1,2 @@
+export * from './backendApi';
+export * from './signIn';
