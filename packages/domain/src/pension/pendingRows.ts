@@ -2,6 +2,7 @@ import { sumBy } from 'es-toolkit';
 import { addMonths, getMonth, type IsoMonth } from '../core/dates';
 import { compareStrings } from '../core/text';
 import { convertToUkTime } from '../core/times';
+import { getInvoicePaidPence, isInvoiceUnpaid } from '../invoices/invoiceStatus';
 import type { AccountData } from '../records/accountData';
 import type { Invoice } from '../records/invoice';
 import type { FormBRow } from '../records/pensionSubmission';
@@ -32,7 +33,7 @@ export function indexSubmittedRows(data: AccountData): Map<string, MonthlyRow[]>
 }
 
 export function isPartPaid(invoice: Invoice): boolean {
-  return invoice.status !== 'paid' && invoice.status !== 'void' && invoice.payments.some(payment => !payment.deleted);
+  return isInvoiceUnpaid(invoice) && getInvoicePaidPence(invoice) > 0;
 }
 
 function createSettledRow(data: AccountData, invoice: Invoice): FormBRow | null {

@@ -1,6 +1,7 @@
 import { addDays, formatDate, formatMonth, type IsoDate, type IsoMonth } from '../core/dates';
 import { formatPence } from '../core/money';
 import { compareStrings } from '../core/text';
+import { isInvoiceUnpaid } from '../invoices/invoiceStatus';
 import type { AccountData } from '../records/accountData';
 import { getFormA } from './formA';
 import { getAmountToPayPence, listFormBs, type FormB } from './formB';
@@ -80,7 +81,7 @@ function listUnpaidInvoiceDeadlines(data: AccountData, today: IsoDate): PensionD
   const oldestPensionableDate = getOldestPensionableDate(today);
   const submittedRowsByInvoiceId = indexSubmittedRows(data);
   return [...data.invoices.values()].flatMap(invoice => {
-    if (invoice.status === 'paid' || invoice.status === 'void' || submittedRowsByInvoiceId.has(invoice.id)) return [];
+    if (!isInvoiceUnpaid(invoice) || submittedRowsByInvoiceId.has(invoice.id)) return [];
     const formA = getFormA(data, invoice);
     if (!formA || formA.lastDateWorked < oldestPensionableDate) return [];
     return createTenWeekDeadline(formA.firstDateWorked, today, {

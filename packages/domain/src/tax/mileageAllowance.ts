@@ -1,7 +1,8 @@
 import { sumBy } from 'es-toolkit';
-import { isDateInRange, type DateRange } from '../core/dates';
+import { getTaxYearRange, type IsoDate } from '../core/dates';
 import { divideRoundingHalfUp } from '../core/money';
 import { compareStrings } from '../core/text';
+import { listRecordsInRange } from '../finance/recordsInRange';
 import type { AccountData } from '../records/accountData';
 import type { Shift } from '../records/shift';
 import { getMileageTable } from './taxRates';
@@ -19,11 +20,11 @@ export function calculateMileageAllowancePence(input: { taxYear: number; annualB
   return divideRoundingHalfUp(higherRateHundredths * higherRatePence + lowerRateHundredths * lowerRatePence, 100);
 }
 
-/** Returns the shifts in `range` whose miles are claimed for tax, billed or not, in date order. */
-export function listTaxMileageShifts(data: AccountData, range: DateRange): Shift[] {
-  return [...data.shifts.values()]
-    .filter(shift => shift.claimTaxMileage && shift.roundTripMiles > 0 && isDateInRange(shift.date, range))
-    .filter(shift => shift.status !== 'draft' && !shift.cancelled)
+/** Returns the shifts worked by `today` whose miles are claimed for tax, billed or not, in date order. */
+export function listTaxMileageShifts(data: AccountData, taxYear: number, today: IsoDate): Shift[] {
+  return listRecordsInRange(data.shifts, getTaxYearRange(taxYear))
+    .filter(shift => shift.claimTaxMileage && shift.roundTripMiles > 0)
+    .filter(shift => shift.status !== 'draft' && !shift.cancelled && shift.date <= today)
     .sort((a, b) => compareStrings(a.date, b.date) || compareStrings(a.start, b.start));
 }
 
