@@ -1,1 +1,2 @@
-export {};
+export * from './CalendarFileError';
+export * from './parseCalendar';
