@@ -15,7 +15,8 @@ export interface Palette {
   text: string;
   textSecondary: string;
   border: string;
-  /** Outlines of controls, which need a contrast of 3. */
+  borderField: string;
+  /** Outlines of checkboxes and switches, which need a contrast of 3. */
   borderStrong: string;
   primary: string;
   onPrimary: string;
@@ -64,6 +65,7 @@ export const lightPalette: Palette = {
   text: '#0F172A',
   textSecondary: '#566579',
   border: '#E6ECF0',
+  borderField: '#CFD8E0',
   borderStrong: '#8593A4',
   primary: '#0B7A75',
   onPrimary: '#FFFFFF',
@@ -101,6 +103,7 @@ export const darkPalette: Palette = {
   text: '#E8F2F2',
   textSecondary: '#94A8AE',
   border: '#1F3338',
+  borderField: '#30484E',
   borderStrong: '#5C7379',
   primary: '#2DD4CE',
   onPrimary: '#04201F',

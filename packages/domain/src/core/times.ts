@@ -16,6 +16,17 @@ export function convertMinutesToTime(minutes: number): WallTime {
   return `${String(hours).padStart(2, '0')}:${String(minutes % 60).padStart(2, '0')}`;
 }
 
+/** Parses a typed time such as `9`, `930`, `09:30`, `9.30` or `2:30 pm`. Returns null for any other text. */
+export function parseTime(text: string): WallTime | null {
+  const match = /^(\d{1,2})[:.]?([0-5]\d)?\s*(am|pm)?$/.exec(text.trim().toLowerCase());
+  if (!match) return null;
+  const [, hourText, minuteText = '0', meridiem] = match;
+  const hours = Number(hourText);
+  if (hours > (meridiem ? 12 : 24)) return null;
+  const hoursOfDay = meridiem ? (hours % 12) + (meridiem === 'pm' ? 12 : 0) : hours;
+  return convertMinutesToTime(hoursOfDay * 60 + Number(minuteText));
+}
+
 /** Formats 250 as `4 h 10 min`. */
 export function formatDuration(totalMinutes: number): string {
   const hours = Math.floor(totalMinutes / 60);

@@ -1,0 +1,5 @@
+import { Page } from '../../ui';
+
+export function DeleteAccountScreen() {
+  return <Page title="DeleteAccount">{null}</Page>;
+}

@@ -1,0 +1,5 @@
+import { Page } from '../../ui';
+
+export function SignInScreen() {
+  return <Page title="SignIn">{null}</Page>;
+}

@@ -1,0 +1,5 @@
+import { TabPage } from '../../ui';
+
+export function FinanceScreen() {
+  return <TabPage title="Finance">{null}</TabPage>;
+}

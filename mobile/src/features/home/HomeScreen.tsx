@@ -1,0 +1,5 @@
+import { TabPage } from '../../ui';
+
+export function HomeScreen() {
+  return <TabPage title="Home">{null}</TabPage>;
+}

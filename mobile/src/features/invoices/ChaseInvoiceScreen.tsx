@@ -1,0 +1,5 @@
+import { Page } from '../../ui';
+
+export function ChaseInvoiceScreen() {
+  return <Page title="ChaseInvoice">{null}</Page>;
+}

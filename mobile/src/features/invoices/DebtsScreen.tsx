@@ -1,0 +1,5 @@
+import { Page } from '../../ui';
+
+export function DebtsScreen() {
+  return <Page title="Debts">{null}</Page>;
+}

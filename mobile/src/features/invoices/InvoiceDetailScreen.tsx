@@ -1,0 +1,5 @@
+import { Page } from '../../ui';
+
+export function InvoiceDetailScreen() {
+  return <Page title="InvoiceDetail">{null}</Page>;
+}

@@ -1,0 +1,5 @@
+import { TabPage } from '../../ui';
+
+export function InvoicesScreen() {
+  return <TabPage title="Invoices">{null}</TabPage>;
+}

@@ -1,0 +1,5 @@
+import { Page } from '../../ui';
+
+export function NewInvoiceScreen() {
+  return <Page title="NewInvoice">{null}</Page>;
+}

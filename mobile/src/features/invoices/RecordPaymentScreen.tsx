@@ -1,0 +1,5 @@
+import { Page } from '../../ui';
+
+export function RecordPaymentScreen() {
+  return <Page title="RecordPayment">{null}</Page>;
+}

@@ -1,0 +1,5 @@
+import { Page } from '../../ui';
+
+export function ReissueInvoiceScreen() {
+  return <Page title="ReissueInvoice">{null}</Page>;
+}

@@ -1,0 +1,5 @@
+import { Page } from '../../ui';
+
+export function PensionScreen() {
+  return <Page title="Pension">{null}</Page>;
+}

@@ -1,0 +1,5 @@
+import { Page } from '../../ui';
+
+export function PracticeDetailScreen() {
+  return <Page title="PracticeDetail">{null}</Page>;
+}

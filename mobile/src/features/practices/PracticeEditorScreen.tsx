@@ -1,0 +1,5 @@
+import { Page } from '../../ui';
+
+export function PracticeEditorScreen() {
+  return <Page title="PracticeEditor">{null}</Page>;
+}

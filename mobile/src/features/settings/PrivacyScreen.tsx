@@ -1,0 +1,5 @@
+import { Page } from '../../ui';
+
+export function PrivacyScreen() {
+  return <Page title="Privacy">{null}</Page>;
+}

@@ -1,0 +1,5 @@
+import { Page } from '../../ui';
+
+export function DraftShiftsScreen() {
+  return <Page title="DraftShifts">{null}</Page>;
+}

@@ -1,0 +1,5 @@
+import { Page } from '../../ui';
+
+export function StatementImportScreen() {
+  return <Page title="StatementImport">{null}</Page>;
+}

@@ -1,0 +1,5 @@
+import { Page } from '../../ui';
+
+export function SyncScreen() {
+  return <Page title="Sync">{null}</Page>;
+}

@@ -1,0 +1,41 @@
+import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useEffect, useRef, type CSSProperties, type FocusEvent, type KeyboardEvent, type ReactNode } from 'react';
+
+const LAYER_STYLE: CSSProperties = { display: 'flex', flexDirection: 'column', flex: 1, minHeight: 0, outline: 'none' };
+
+/** Keeps keyboard focus out of a covered screen and restores it on return. With `isDismissible`, Escape goes back. */
+export function ScreenLayer({ children, isDismissible }: { children: ReactNode; isDismissible?: boolean }) {
+  const navigation = useNavigation();
+  const isFocused = useIsFocused();
+  const layerRef = useRef<HTMLDivElement>(null);
+  const lastFocusedRef = useRef<HTMLElement | null>(null);
+
+  useEffect(() => {
+    const layer = layerRef.current;
+    if (!isFocused || !layer || layer.contains(document.activeElement)) return;
+    (lastFocusedRef.current?.isConnected ? lastFocusedRef.current : layer).focus({ preventScroll: true });
+  }, [isFocused]);
+
+  // React also delivers the events of this screen's sheets, which are portals outside its element.
+  function handleFocus({ currentTarget, target }: FocusEvent<HTMLElement>) {
+    if (currentTarget.contains(target)) lastFocusedRef.current = target;
+  }
+
+  function handleKeyUp({ key, currentTarget, target }: KeyboardEvent) {
+    if (isDismissible && key === 'Escape' && target instanceof Node && currentTarget.contains(target))
+      navigation.goBack();
+  }
+
+  return (
+    <div
+      ref={layerRef}
+      inert={!isFocused}
+      tabIndex={-1}
+      style={LAYER_STYLE}
+      onFocus={handleFocus}
+      onKeyUpCapture={handleKeyUp}
+    >
+      {children}
+    </div>
+  );
+}

@@ -1,0 +1,42 @@
+import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import { Platform } from 'react-native';
+import { FinanceScreen } from '../features/finance/FinanceScreen';
+import { HomeScreen } from '../features/home/HomeScreen';
+import { InvoicesScreen } from '../features/invoices/InvoicesScreen';
+import { PracticesScreen } from '../features/practices/PracticesScreen';
+import { ShiftsScreen } from '../features/shifts/ShiftsScreen';
+import { useAccount } from '../store';
+import { useIsWide } from '../ui';
+import { RefreshContext } from '../ui/layout/contentContext';
+import { FloatingTabBar } from './FloatingTabBar';
+import type { TabParams } from './routes';
+import { ScreenLayer } from './ScreenLayer';
+import { Sidebar } from './Sidebar';
+
+const Tab = createBottomTabNavigator<TabParams>();
+
+function TabBar({ state, navigation }: BottomTabBarProps) {
+  const Bar = useIsWide() ? Sidebar : FloatingTabBar;
+  return <Bar selectedName={state.routeNames[state.index]} onSelect={name => navigation.navigate(name)} />;
+}
+
+export function TabNavigator() {
+  const isWide = useIsWide();
+  const { engine } = useAccount();
+  return (
+    <RefreshContext value={() => engine.syncNow()}>
+      <Tab.Navigator
+        backBehavior={Platform.OS === 'web' ? 'fullHistory' : 'firstRoute'}
+        tabBar={props => <TabBar {...props} />}
+        screenLayout={({ children }) => <ScreenLayer>{children}</ScreenLayer>}
+        screenOptions={{ headerShown: false, freezeOnBlur: true, tabBarPosition: isWide ? 'left' : 'bottom' }}
+      >
+        <Tab.Screen name="Home" component={HomeScreen} />
+        <Tab.Screen name="Shifts" component={ShiftsScreen} />
+        <Tab.Screen name="Practices" component={PracticesScreen} />
+        <Tab.Screen name="Invoices" component={InvoicesScreen} />
+        <Tab.Screen name="Finance" component={FinanceScreen} />
+      </Tab.Navigator>
+    </RefreshContext>
+  );
+}

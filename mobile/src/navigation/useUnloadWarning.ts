@@ -1,0 +1,2 @@
+/** Phones have no page to unload. */
+export const useUnloadWarning: (isEnabled: boolean) => void = () => {};

@@ -1,0 +1,47 @@
+import type { AccountData, IsoDate } from '@locumfolio/domain';
+import { createContext, use } from 'react';
+import { useStore, type StoreApi } from 'zustand';
+import type { Account, AccountState } from './accountStore';
+import type { SessionState } from './sessionStore';
+
+export const SessionContext = createContext<StoreApi<SessionState> | null>(null);
+export const AccountContext = createContext<Account | null>(null);
+
+/** Returns the function that erases the account from this device and signs out. The caller confirms first. */
+export function useSignOut(): () => Promise<void> {
+  const store = use(SessionContext);
+  if (!store) throw new Error('useSignOut requires a SessionContext provider');
+  return store.getInitialState().signOut;
+}
+
+export function useAccount(): Account {
+  const account = use(AccountContext);
+  if (!account) throw new Error('useAccount requires an AccountContext provider');
+  return account;
+}
+
+/** `selector` must return a primitive or an object that keeps its identity between calls. */
+export function useAccountState<Value>(selector: (state: AccountState) => Value): Value {
+  return useStore(useAccount().store, selector);
+}
+
+/** Selects from the account's records, under the same rule as `useAccountState`. */
+export function useRecords<Value>(selector: (data: AccountData) => Value): Value {
+  return useAccountState(({ data }) => {
+    if (!data) throw new Error('useRecords was called before the first pull completed');
+    return selector(data);
+  });
+}
+
+/** Re-renders after every edit. Prefer `useRecords` where one collection is enough. */
+export function useAccountData(): AccountData {
+  return useRecords(data => data);
+}
+
+export function useToday(): IsoDate {
+  return useAccountState(state => state.today);
+}
+
+export function useIsFlagged(recordId: string): boolean {
+  return useAccountState(state => state.flaggedIds.has(recordId));
+}

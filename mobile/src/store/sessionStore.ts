@@ -1,0 +1,76 @@
+import { Mutex } from 'es-toolkit';
+import { createStore, type StoreApi } from 'zustand';
+import type { Services, Session, Unsubscribe } from '../services/types';
+import { openAccount, type Account } from './accountStore';
+
+export type SessionStage =
+  | { name: 'loading' }
+  | { name: 'signedOut' }
+  | { name: 'signedIn'; account: Account }
+  | { name: 'failed'; retry: () => Promise<void> };
+
+export interface SessionState {
+  stage: SessionStage;
+  /** Follows the auth session. Losing it closes the account but keeps its local database. */
+  start: () => Unsubscribe;
+  /** Erases the account from this device, then ends the auth session. */
+  signOut: () => Promise<void>;
+}
+
+export function createSessionStore(services: Services): StoreApi<SessionState> {
+  // Transitions run one at a time, so one account is fully closed before the next opens.
+  const mutex = new Mutex();
+  let account: Account | null = null;
+
+  return createStore<SessionState>(set => {
+    async function runTransition(transition: () => Promise<SessionStage>): Promise<void> {
+      await mutex.acquire();
+      try {
+        set({ stage: await transition() });
+      } catch (error) {
+        console.error('Session transition failed', error);
+        set({ stage: { name: 'failed', retry: () => runTransition(transition) } });
+      } finally {
+        mutex.release();
+      }
+    }
+
+    async function closeAccount(options?: { erase: boolean }) {
+      set({ stage: { name: 'loading' } });
+      await account?.close(options);
+      account = null;
+    }
+
+    function signOut() {
+      return runTransition(async () => {
+        await closeAccount({ erase: true });
+        await services.auth.signOut();
+        return { name: 'signedOut' };
+      });
+    }
+
+    function switchSession(session: Session | null) {
+      return runTransition(async () => {
+        if (account && account.session.userId !== session?.userId) await closeAccount();
+        if (!session) return { name: 'signedOut' };
+        if (!account) {
+          account = await openAccount(services, session);
+          account.store.subscribe(({ status }, previousState) => {
+            if (status.phase === 'accountDeleted' && previousState.status.phase !== 'accountDeleted') void signOut();
+          });
+        }
+        return { name: 'signedIn', account };
+      });
+    }
+
+    function start() {
+      const unsubscribe = services.auth.onSessionChange(session => void switchSession(session));
+      return () => {
+        unsubscribe();
+        void switchSession(null);
+      };
+    }
+
+    return { stage: { name: 'loading' }, start, signOut };
+  });
+}

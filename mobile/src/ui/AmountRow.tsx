@@ -1,0 +1,27 @@
+import { formatPence } from '@locumfolio/domain';
+import { Row, Stack } from './layout/Stack';
+import { Text } from './Text';
+
+interface Props {
+  label: string;
+  detail?: string;
+  amountPence: number;
+  isTotal?: boolean;
+}
+
+/** One line of a calculation, inside a `Card`. */
+export function AmountRow({ label, detail, amountPence, isTotal }: Props) {
+  return (
+    <Row accessible align="flex-start">
+      <Stack fill gap="none">
+        <Text variant={isTotal ? 'subheading' : 'body'}>{label}</Text>
+        {detail ? (
+          <Text variant="caption" color="textSecondary">
+            {detail}
+          </Text>
+        ) : null}
+      </Stack>
+      <Text variant={isTotal ? 'subheading' : 'bodyStrong'}>{formatPence(amountPence)}</Text>
+    </Row>
+  );
+}

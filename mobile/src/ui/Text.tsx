@@ -1,0 +1,23 @@
+import { typography, type TextVariant } from '@locumfolio/theme';
+import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
+import { useColor, type ColorName } from './theme';
+
+interface Props extends TextProps {
+  variant?: TextVariant;
+  color?: ColorName;
+  align?: 'left' | 'center' | 'right';
+}
+
+export function Text({ variant = 'body', color = 'text', align, style, ...textProps }: Props) {
+  // Large variants scale less, as the platforms' own title styles do.
+  const maxFontSizeMultiplier = typography[variant].fontSize >= typography.heading.fontSize ? 1.4 : 2;
+  return (
+    <NativeText
+      maxFontSizeMultiplier={maxFontSizeMultiplier}
+      style={[styles[variant], { color: useColor(color), textAlign: align }, style]}
+      {...textProps}
+    />
+  );
+}
+
+const styles = StyleSheet.create(typography);

@@ -1,0 +1,21 @@
+import { useStore } from 'zustand';
+import { Button } from '../Button';
+import { Stack } from '../layout/Stack';
+import { Text } from '../Text';
+import { useFeedbackStore } from './feedbackStore';
+import { Sheet } from './Sheet';
+
+export function ConfirmationHost() {
+  const confirmation = useStore(useFeedbackStore(), state => state.confirmation);
+  if (!confirmation) return null;
+  const { title, message, confirmLabel, cancelLabel = 'Cancel', isDestructive, respond } = confirmation;
+  return (
+    <Sheet key={title} title={title} onClose={() => respond(false)}>
+      <Text color="textSecondary">{message}</Text>
+      <Stack gap="sm">
+        <Button label={confirmLabel} variant={isDestructive ? 'danger' : 'primary'} onPress={() => respond(true)} />
+        <Button label={cancelLabel} variant="neutral" onPress={() => respond(false)} />
+      </Stack>
+    </Sheet>
+  );
+}

@@ -1,0 +1,58 @@
+import { createContext, use } from 'react';
+import { createStore, type StoreApi } from 'zustand';
+
+export interface Toast {
+  message: string;
+  tone?: 'success' | 'danger' | 'neutral';
+  action?: { label: string; onPress: () => unknown };
+}
+
+export interface Confirmation {
+  title: string;
+  /** Names the consequence. */
+  message: string;
+  confirmLabel: string;
+  cancelLabel?: string;
+  isDestructive?: boolean;
+}
+
+interface Feedback {
+  showToast: (toast: Toast) => void;
+  /** Resolves with true if the user confirms. */
+  requestConfirmation: (confirmation: Confirmation) => Promise<boolean>;
+}
+
+export interface FeedbackState extends Feedback {
+  toast: Toast | null;
+  confirmation: (Confirmation & { respond: (isConfirmed: boolean) => void }) | null;
+}
+
+export function createFeedbackStore(): StoreApi<FeedbackState> {
+  return createStore<FeedbackState>((set, get) => ({
+    toast: null,
+    confirmation: null,
+    showToast: toast => set({ toast }),
+    requestConfirmation: confirmation =>
+      new Promise(resolve => {
+        get().confirmation?.respond(false);
+        const respond = (isConfirmed: boolean) => {
+          set({ confirmation: null });
+          resolve(isConfirmed);
+        };
+        set({ confirmation: { ...confirmation, respond } });
+      }),
+  }));
+}
+
+export const FeedbackContext = createContext<StoreApi<FeedbackState> | null>(null);
+
+export function useFeedbackStore(): StoreApi<FeedbackState> {
+  const store = use(FeedbackContext);
+  if (!store) throw new Error('useFeedbackStore requires a FeedbackContext provider');
+  return store;
+}
+
+/** The returned functions keep their identity across renders. */
+export function useFeedback(): Feedback {
+  return useFeedbackStore().getInitialState();
+}
