@@ -13,9 +13,9 @@ describe('listDiaryItems', () => {
     expect(labels).toEqual(['2027-01', '2027-01-05', '2027-01-04', '2026-12', '2026-12-30']);
   });
 
-  it('leaves drafts out of the total of a month', () => {
+  it('counts drafts apart from the shifts and total of a month', () => {
     const [heading] = listDiaryItems([createTestShift(), createTestShift({ status: 'draft' })]);
-    expect(heading).toMatchObject({ shiftCount: 2, earnedPence: 40_000 });
+    expect(heading).toMatchObject({ shiftCount: 1, draftCount: 1, earnedPence: 40_000 });
   });
 });
 

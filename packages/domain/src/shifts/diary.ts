@@ -9,7 +9,9 @@ const UPCOMING_SHIFTS_IN_VIEW = 3;
 
 export interface MonthSummary {
   month: IsoMonth;
+  /** Leaves out drafts and cancelled shifts, as Home's count does. */
   shiftCount: number;
+  draftCount: number;
   earnedPence: number;
 }
 
@@ -18,7 +20,12 @@ export type DiaryItem =
   ({ kind: 'month' } & MonthSummary) | { kind: 'shift'; shift: Shift; isFirst: boolean; isLast: boolean };
 
 export function summarizeMonth(month: IsoMonth, shifts: readonly Shift[]): MonthSummary {
-  return { month, shiftCount: shifts.length, earnedPence: sumEarnedPence(shifts) };
+  return {
+    month,
+    shiftCount: shifts.filter(shift => shift.status !== 'draft' && !shift.cancelled).length,
+    draftCount: shifts.filter(shift => shift.status === 'draft').length,
+    earnedPence: sumEarnedPence(shifts),
+  };
 }
 
 /** Flattens `shifts`, which are earliest first, into month headings and shifts, latest first. */
