@@ -1,4 +1,5 @@
 import type { AccountData, ActionResult } from '@locumfolio/domain';
+import type { Conflict } from './conflicts/conflict';
 
 export interface Clock {
   /** Epoch milliseconds. */
@@ -12,6 +13,8 @@ export type SyncPhase =
   | 'idle'
   /** The last attempt failed or timed out; a retry is scheduled. */
   | 'offline'
+  /** The last attempt could not be stored on this device; a retry is scheduled. */
+  | 'failed'
   /** The server no longer accepts the auth session. Local records are kept. */
   | 'unauthenticated'
   | 'updateRequired'
@@ -32,6 +35,8 @@ export interface EngineSnapshot {
   status: SyncStatus;
   /** Ids of the records in refused pushes. */
   flaggedIds: ReadonlySet<string>;
+  /** What merges on this device discarded or altered, newest first. */
+  conflicts: readonly Conflict[];
   /** JSON values that stay on this device, such as remembered statement layouts. */
   deviceValues: Readonly<Record<string, unknown>>;
 }
@@ -45,11 +50,16 @@ export interface SyncEngine {
    * transaction, then publishes them. A failed write resolves with a `storageFailed` error.
    */
   commit<Value>(computeChanges: (data: AccountData) => ActionResult<Value>): Promise<ActionResult<Value>>;
+  /** Like `commit`, and removes the conflicts in the same transaction. Without `computeChanges` it dismisses them. */
+  resolveConflicts(
+    conflictIds: readonly string[],
+    computeChanges?: (data: AccountData) => ActionResult,
+  ): Promise<ActionResult>;
   /** Stores `value` under `key` in `deviceValues`. */
   setDeviceValue(key: string, value: unknown): Promise<void>;
-  /** Pulls and pushes once. Never rejects: the outcome is in `status`. */
+  /** Pulls and pushes once, refused records included. Never rejects: the outcome is in `status`. */
   syncNow(): Promise<void>;
-  /** Starts or stops polling and retries. The app polls only in the foreground. */
+  /** Starts or stops polling, retries and the sync after each edit. The app polls only in the foreground. */
   setPolling(isPolling: boolean): void;
   /** Stops all work and closes the local store. With `erase`, deletes the local store too. */
   close(options?: { erase: boolean }): Promise<void>;

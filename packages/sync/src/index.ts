@@ -1,1 +1,6 @@
+export type * from './conflicts/conflict';
+export * from './createSyncEngine';
 export type * from './engineTypes';
+export * from './local/localStore';
+export * from './remoteStore';
+export type { KindedRecord, SyncedRecord } from './syncedRecords';

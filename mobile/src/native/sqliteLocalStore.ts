@@ -1,0 +1,55 @@
+import { TABLE_NAMES, type LocalRows, type LocalStore, type LocalWrite } from '@locumfolio/sync';
+import { open, type DB, type SQLBatchTuple } from '@op-engineering/op-sqlite';
+
+const CREATE_TABLE = `CREATE TABLE IF NOT EXISTS json_rows (
+  table_name TEXT NOT NULL, id TEXT NOT NULL, json TEXT NOT NULL, PRIMARY KEY (table_name, id))`;
+// One string per table costs one JSON.parse, where a result row per record would also cost a native object each.
+const SELECT_TABLE = 'SELECT group_concat(json) AS items FROM json_rows WHERE table_name = ?';
+const PUT_ROW = `INSERT INTO json_rows (table_name, id, json) VALUES (?, ?, ?)
+  ON CONFLICT (table_name, id) DO UPDATE SET json = excluded.json`;
+const REMOVE_ROW = 'DELETE FROM json_rows WHERE table_name = ? AND id = ?';
+
+async function readAll(database: DB): Promise<LocalRows> {
+  const rows: Record<string, unknown> = {};
+  for (const table of TABLE_NAMES) {
+    const items = (await database.execute(SELECT_TABLE, [table])).rows[0]?.items;
+    rows[table] = typeof items === 'string' ? JSON.parse(`[${items}]`) : [];
+  }
+  return rows;
+}
+
+async function writeRows(database: DB, { put = {}, remove = {} }: LocalWrite): Promise<void> {
+  const putParameters = TABLE_NAMES.flatMap(
+    table => put[table]?.map(row => [table, row.id, JSON.stringify(row)]) ?? [],
+  );
+  const removeParameters = TABLE_NAMES.flatMap(table => remove[table]?.map(id => [table, id]) ?? []);
+  const commands: SQLBatchTuple[] = [];
+  if (putParameters.length > 0) commands.push([PUT_ROW, putParameters]);
+  if (removeParameters.length > 0) commands.push([REMOVE_ROW, removeParameters]);
+  // A batch is one transaction.
+  if (commands.length > 0) await database.executeBatch(commands);
+}
+
+/** Opens the account's SQLCipher database, in `directory` or else in the platform's default location. */
+export async function openSqliteLocalStore(
+  userId: string,
+  encryptionKey: string,
+  directory?: string,
+): Promise<LocalStore> {
+  const database = open({ name: `account-${userId}.sqlite`, encryptionKey, ...(directory && { location: directory }) });
+  try {
+    await database.execute(CREATE_TABLE);
+  } catch (error) {
+    database.close();
+    throw error;
+  }
+  return {
+    readAll: () => readAll(database),
+    write: write => writeRows(database, write),
+    close(options) {
+      if (options?.erase) database.delete();
+      else database.close();
+      return Promise.resolve();
+    },
+  };
+}

@@ -1,0 +1,118 @@
+import { acceptChanges, rejectAction, type AccountData, type ActionResult } from '@locumfolio/domain';
+import type { Clock, EngineSnapshot, SyncEngine, SyncPhase, SyncStatus } from './engineTypes';
+import type { LocalStore } from './local/localStore';
+import { LocalWriteError, Replica } from './local/Replica';
+import { stageChanges } from './local/stageChanges';
+import { getMetadata } from './local/tables';
+import type { RemoteStore } from './remoteStore';
+import { runSyncAttempt } from './runSyncAttempt';
+import { ServerConnection } from './ServerConnection';
+import { SyncScheduler } from './SyncScheduler';
+import { SyncStop } from './SyncStop';
+
+export interface SyncEngineOptions {
+  userId: string;
+  localStore: LocalStore;
+  remoteStore: RemoteStore;
+  clock: Clock;
+}
+
+const STORAGE_FAILED_MESSAGE = 'This couldn’t be saved on your device. Check that it has free space, then try again.';
+
+function hasSameValues<Value extends object>(left: Value, right: Value): boolean {
+  return (Object.keys(left) as (keyof Value)[]).every(key => left[key] === right[key]);
+}
+
+/** Opens the account's local records. The engine makes no request until `syncNow` or `setPolling` is called. */
+export async function createSyncEngine({
+  userId,
+  localStore,
+  remoteStore,
+  clock,
+}: SyncEngineOptions): Promise<SyncEngine> {
+  const listeners = new Set<() => void>();
+  const replica = new Replica(localStore, publishSnapshot);
+  const server = new ServerConnection(remoteStore);
+  const scheduler = new SyncScheduler(runAttempt);
+  let snapshot: EngineSnapshot = {
+    ...replica.view,
+    status: { phase: 'connecting', lastSyncedAt: null, pendingCount: 0, pulledCount: 0 },
+  };
+  let isRetryRequested = false;
+  let isClosed = false;
+
+  function publishSnapshot(statusChanges: Partial<SyncStatus> = {}): void {
+    const status = { ...snapshot.status, ...statusChanges, pendingCount: replica.tables.outbox.size };
+    const nextSnapshot = { ...replica.view, status: hasSameValues(status, snapshot.status) ? snapshot.status : status };
+    if (isClosed || hasSameValues(nextSnapshot, snapshot)) return;
+    snapshot = nextSnapshot;
+    for (const listener of listeners) listener();
+  }
+
+  async function runAttempt(): Promise<boolean> {
+    if (isClosed) return true;
+    const retryRefused = isRetryRequested;
+    isRetryRequested = false;
+    let isRunning = true;
+    // Pages that were already requested can still arrive after another request has ended the attempt.
+    const onProgress = (pulledCount: number) => isRunning && publishSnapshot({ phase: 'syncing', pulledCount });
+    const task = () => runSyncAttempt({ replica, server, clock, retryRefused, onProgress });
+    let phase: SyncPhase = 'idle';
+    try {
+      await (localStore.sharing?.runExclusive('sync', task) ?? task());
+    } catch (error) {
+      phase = error instanceof SyncStop ? error.phase : 'failed';
+      isRetryRequested ||= retryRefused;
+    }
+    isRunning = false;
+    const lastSyncedAt = phase === 'idle' ? clock.now() : snapshot.status.lastSyncedAt;
+    publishSnapshot({ phase, lastSyncedAt, pulledCount: 0 });
+    return phase === 'idle';
+  }
+
+  async function commit<Value>(
+    computeChanges: (data: AccountData) => ActionResult<Value>,
+    resolvedConflictIds: readonly string[] = [],
+  ): Promise<ActionResult<Value>> {
+    let result: ActionResult<Value> = rejectAction('Your records are still loading. Try again in a moment.');
+    try {
+      await replica.transact(tables => {
+        if (replica.view.data) result = computeChanges(replica.view.data);
+        if (!result.ok) return null;
+        const { put, remove } = stageChanges(tables, result, clock.now());
+        return { put, remove: { ...remove, conflicts: [...resolvedConflictIds] } };
+      });
+    } catch (error) {
+      if (!(error instanceof LocalWriteError)) throw error;
+      return { ok: false, error: { kind: 'storageFailed', message: STORAGE_FAILED_MESSAGE } };
+    }
+    if (result.ok && scheduler.isPolling) void scheduler.requestAttempt();
+    return result;
+  }
+
+  await replica.open();
+  const ownerId = replica.view.data?.profile.id ?? userId;
+  if (ownerId !== userId) throw new Error(`localStore belongs to user ${ownerId}, not to userId ${userId}`);
+  publishSnapshot({ lastSyncedAt: getMetadata(replica.tables).lastSyncedAt });
+
+  return {
+    getSnapshot: () => snapshot,
+    subscribe(listener) {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+    commit: computeChanges => commit(computeChanges),
+    resolveConflicts: (conflictIds, computeChanges = () => acceptChanges({})) => commit(computeChanges, conflictIds),
+    setDeviceValue: (key, value) => replica.transact(() => ({ put: { deviceValues: [{ id: key, value }] } })),
+    syncNow() {
+      isRetryRequested = true;
+      return scheduler.requestAttempt();
+    },
+    setPolling: isPolling => scheduler.setPolling(isPolling && !isClosed),
+    async close(options) {
+      isClosed = true;
+      scheduler.setPolling(false);
+      await replica.close(options);
+    },
+  };
+}

@@ -1,0 +1,3 @@
+// Stand-ins for tests, imported as `@locumfolio/sync/testing`.
+export { createMemoryLocalStore, type MemoryLocalStore } from './memoryLocalStore';
+export { MemoryServer } from './MemoryServer';
