@@ -33,6 +33,7 @@ export { useFeedback } from './overlays/feedbackStore';
 export { MenuButton, type MenuItem } from './overlays/MenuButton';
 export { OptionSheet, type Option } from './overlays/OptionSheet';
 export { Sheet } from './overlays/Sheet';
+export { PdfPreview } from './PdfPreview';
 export { PeriodStepper } from './PeriodStepper';
 export { PressableRow } from './PressableRow';
 export { ProgressBar } from './ProgressBar';
@@ -44,3 +45,4 @@ export { createStyles, getPracticeColors, useIsCompact, useIsWide, usePalette, t
 export { IconTile, PracticeAvatar } from './Tile';
 export { Touchable } from './Touchable';
 export { usePendingAction } from './usePendingAction';
+export { usePdf } from './usePdf';
