@@ -1,5 +1,5 @@
 import { groupBy, sumBy } from 'es-toolkit';
-import { formatMonth, type IsoDate, type IsoMonth } from '../core/dates';
+import { formatDate, formatMonth, type IsoDate, type IsoMonth } from '../core/dates';
 import { memoizeByReference } from '../core/memoizeByReference';
 import { calculatePercentagePence } from '../core/money';
 import { compareStrings } from '../core/text';
@@ -111,6 +111,9 @@ export function sumFormBs(formBs: readonly FormB[]) {
 
 export type FormBTotals = ReturnType<typeof sumFormBs>;
 
+export const EARLIER_YEAR_WORK_NOTE =
+  'Some of this work was done before 1 April, in an earlier pension year. It is listed here because of when it was paid. Check whether it needs that year’s form.';
+
 /** True when `formB` has a row for work done before its own pension year, such as March work paid in May. */
 export function hasEarlierYearWork(formB: FormB): boolean {
   return formB.rows.some(row => getPensionYear(row.firstDateWorked) < getPensionYear(formB.month));
@@ -119,4 +122,12 @@ export function hasEarlierYearWork(formB: FormB): boolean {
 /** Returns the pensioned invoices that have some money in, and join a Form B once the rest arrives. */
 export function listPartPaidPensionInvoices(data: AccountData): Invoice[] {
   return [...data.invoices.values()].filter(invoice => isPartPaid(invoice) && getFormA(data, invoice));
+}
+
+/** Formats as `4 Jan 2027` or `4 Jan to 8 Jan 2027`. */
+export function formatDatesWorked({ firstDateWorked, lastDateWorked }: FormBRow): string {
+  const lastDateText = formatDate(lastDateWorked);
+  return firstDateWorked === lastDateWorked
+    ? lastDateText
+    : `${formatDate(firstDateWorked, 'dayMonth')} to ${lastDateText}`;
 }

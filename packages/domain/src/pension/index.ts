@@ -1,3 +1,4 @@
+export * from './amountLines';
 export * from './contributions';
 export * from './formA';
 export * from './formB';

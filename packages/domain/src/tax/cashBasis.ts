@@ -20,6 +20,7 @@ export interface CashBasisFigures {
   excludedCarCostsPence: number;
   /** Travel without a type, left out while the allowance is claimed because it could be fuel. Newest first. */
   excludedUnclassifiedTravel: Expense[];
+  excludedUnclassifiedTravelPence: number;
 }
 
 /** Returns the forms whose money was paid over in `taxYear`, whichever month they are for. */
@@ -76,5 +77,6 @@ export function calculateCashBasisFigures(
     mileageAllowancePence,
     excludedCarCostsPence: sumExpenses(excludedCarCosts),
     excludedUnclassifiedTravel,
+    excludedUnclassifiedTravelPence: sumExpenses(excludedUnclassifiedTravel),
   };
 }

@@ -1,19 +1,13 @@
 import { formatTaxYear } from '../core/dates';
 import { formatPence } from '../core/money';
+import { listOptionalLine, type AmountLine } from '../pension/amountLines';
 import { usesLocumForms } from '../pension/pensionRates';
 import { NATION_LABELS } from '../pension/pensionSettings';
 import type { Profile } from '../records/profile';
 import type { BandedCharge } from './incomeTax';
 import type { TaxYearSummary } from './taxYearSummary';
 
-/** One line of the estimate's working. A deduction is negative. */
-export interface WorkingLine {
-  label: string;
-  amountPence: number;
-  isTotal?: boolean;
-}
-
-function listBandLines(name: string, charge: BandedCharge): WorkingLine[] {
+function listBandLines(name: string, charge: BandedCharge): AmountLine[] {
   if (charge.bands.length === 0) return [{ label: name, amountPence: 0 }];
   return charge.bands.map(band => ({
     label: `${name}, ${band.ratePercent}% of ${formatPence(band.amountPence)}`,
@@ -21,11 +15,7 @@ function listBandLines(name: string, charge: BandedCharge): WorkingLine[] {
   }));
 }
 
-function listOptionalLine(label: string, amountPence: number): WorkingLine[] {
-  return amountPence === 0 ? [] : [{ label, amountPence }];
-}
-
-export function listEstimateWorking(summary: TaxYearSummary): WorkingLine[] {
+export function listEstimateWorking(summary: TaxYearSummary): AmountLine[] {
   return [
     { label: 'Profit', amountPence: Math.max(0, summary.profitPence) },
     ...listOptionalLine('Other income', summary.otherIncomePence),

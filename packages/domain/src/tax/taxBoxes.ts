@@ -21,3 +21,7 @@ export const TAX_FIELD_BY_CATEGORY: Record<ExpenseCategory, TaxField> = {
   equipment: 'otherExpenses',
   other: 'otherExpenses',
 };
+
+export function formatTaxBoxes(field: TaxField): string {
+  return `SA103F box ${TAX_BOXES[field].fullBox} · SA103S box ${TAX_BOXES[field].shortBox}`;
+}

@@ -1,1 +1,4 @@
-export {};
+export * from './createFormAHtml';
+export * from './createFormBHtml';
+export * from './createTaxCsv';
+export * from './createTaxYearSummaryHtml';
