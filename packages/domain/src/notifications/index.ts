@@ -1,1 +1,2 @@
-export {};
+export * from './planNotifications';
+export * from './setNotificationPref';
