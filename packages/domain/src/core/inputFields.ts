@@ -54,7 +54,7 @@ export const MIN_DATE = '2000-01-01';
 export const MAX_DATE = '2099-12-31';
 
 export const dateInput = z.iso
-  .date('Choose a date')
+  .date({ error: 'Choose a date', abort: true })
   .refine(date => date >= MIN_DATE && date <= MAX_DATE, 'Choose a date between 2000 and 2099');
 
 export const timeInput = z.iso.time({ precision: -1, error: 'Choose a time' });

@@ -1,0 +1,35 @@
+import { createTestShift } from '@locumfolio/domain/testing';
+import { act, screen } from '@testing-library/react-native';
+import { pressButton, pressControl, renderApp } from './testing';
+
+describe('navigation', () => {
+  it.each(['Shifts', 'Practices', 'Invoices', 'Finance'])('opens the %s tab', async name => {
+    await renderApp();
+    await pressControl('tab', name);
+    expect(await screen.findByRole('heading', { name })).toBeOnTheScreen();
+  });
+
+  it('opens the screen of the notification that launched the app', async () => {
+    await renderApp({ services: { notifications: { getLaunchPath: async () => '/settings' } } });
+    expect(await screen.findByRole('heading', { name: 'Settings' })).toBeOnTheScreen();
+  });
+
+  it('returns to the tabs from a deep link', async () => {
+    await renderApp({ path: '/settings' });
+    await pressButton('Back');
+    expect(await screen.findByRole('tab', { name: 'Home' })).toBeOnTheScreen();
+  });
+
+  it('loads a lazy screen', async () => {
+    await renderApp({ path: '/exports' });
+    expect(await screen.findByRole('heading', { name: /Export/ })).toBeOnTheScreen();
+  });
+});
+
+describe('session', () => {
+  it('keeps the local records when the auth session is lost', async () => {
+    const app = await renderApp({ records: { shifts: [createTestShift()] } });
+    await act(async () => app.setSession(null));
+    expect((await app.localStore.readAll()).shifts).toHaveLength(1);
+  });
+});

@@ -1,0 +1,2 @@
+export { renderApp } from './renderApp';
+export { pickDate, pickTime, pressButton, pressControl, typeText } from './userActions';
