@@ -1,4 +1,4 @@
-import { acceptChanges, rejectAction, type AccountData, type ActionResult } from '@locumfolio/domain';
+import { rejectAction, type AccountData, type ActionResult } from '@locumfolio/domain';
 import type { Clock, EngineSnapshot, SyncEngine, SyncPhase, SyncStatus } from './engineTypes';
 import type { LocalStore } from './local/localStore';
 import { LocalWriteError, Replica } from './local/Replica';
@@ -72,15 +72,12 @@ export async function createSyncEngine({
 
   async function commit<Value>(
     computeChanges: (data: AccountData) => ActionResult<Value>,
-    resolvedConflictIds: readonly string[] = [],
   ): Promise<ActionResult<Value>> {
     let result: ActionResult<Value> = rejectAction('Your records are still loading. Try again in a moment.');
     try {
       await replica.transact(tables => {
         if (replica.view.data) result = computeChanges(replica.view.data);
-        if (!result.ok) return null;
-        const { put, remove } = stageChanges(tables, result, clock.now());
-        return { put, remove: { ...remove, conflicts: [...resolvedConflictIds] } };
+        return result.ok ? stageChanges(tables, result, clock.now()) : null;
       });
     } catch (error) {
       if (!(error instanceof LocalWriteError)) throw error;
@@ -101,8 +98,8 @@ export async function createSyncEngine({
       listeners.add(listener);
       return () => listeners.delete(listener);
     },
-    commit: computeChanges => commit(computeChanges),
-    resolveConflicts: (conflictIds, computeChanges = () => acceptChanges({})) => commit(computeChanges, conflictIds),
+    commit,
+    dismissConflicts: conflictIds => replica.transact(() => ({ remove: { conflicts: [...conflictIds] } })),
     setDeviceValue: (key, value) => replica.transact(() => ({ put: { deviceValues: [{ id: key, value }] } })),
     syncNow() {
       isRetryRequested = true;

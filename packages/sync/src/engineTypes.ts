@@ -50,11 +50,7 @@ export interface SyncEngine {
    * transaction, then publishes them. A failed write resolves with a `storageFailed` error.
    */
   commit<Value>(computeChanges: (data: AccountData) => ActionResult<Value>): Promise<ActionResult<Value>>;
-  /** Like `commit`, and removes the conflicts in the same transaction. Without `computeChanges` it dismisses them. */
-  resolveConflicts(
-    conflictIds: readonly string[],
-    computeChanges?: (data: AccountData) => ActionResult,
-  ): Promise<ActionResult>;
+  dismissConflicts(conflictIds: readonly string[]): Promise<void>;
   /** Stores `value` under `key` in `deviceValues`. */
   setDeviceValue(key: string, value: unknown): Promise<void>;
   /** Pulls and pushes once, refused records included. Never rejects: the outcome is in `status`. */

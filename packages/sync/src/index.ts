@@ -1,4 +1,6 @@
 export type * from './conflicts/conflict';
+export * from './conflicts/refusedImport';
+export * from './conflicts/restoreConflict';
 export * from './createSyncEngine';
 export type * from './engineTypes';
 export * from './local/localStore';

@@ -21,7 +21,8 @@ export function stageChanges(tables: Tables, result: ActionSuccess<unknown>, now
 
     const base = previous && previous.revision > 0 ? previous : null;
     const entry = findOutboxEntry(tables, kind, record.id) ?? createOutboxEntry(kind, record.id, base);
-    if (record.deleted && entry.base === null && entry.sentVersions.length === 0) {
+    if (record.deleted && entry.isRefused && previous?.revision === 0 && entry.sentVersions.length === 0) {
+      // The server never had this record, and might refuse its tombstone too.
       cancelledEntryIds.push(entry.id);
     } else {
       // Every invoice changes the profile's counter. Linking through it would let one refused invoice block all others.

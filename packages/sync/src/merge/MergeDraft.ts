@@ -48,7 +48,7 @@ export class MergeDraft {
   getServerVersion<Kind extends RecordKind>(kind: Kind, id: string): RecordByKind[Kind] | undefined {
     const entry = this.getEntry(kind, id);
     const knownVersion = entry ? entry.base : this.getLocal(kind, id);
-    // Revision 0 without an outbox entry is a record that was deleted before it was ever pushed.
+    // Revision 0 without an outbox entry is a record that was deleted after the server refused it.
     return this.getPulled(kind, id) ?? (knownVersion?.revision ? knownVersion : undefined);
   }
 

@@ -1,16 +1,46 @@
 import { deriveInvoiceStatus, listLivePayments, type Invoice, type Payment } from '@locumfolio/domain';
-import { differenceBy } from 'es-toolkit';
+import { differenceBy, intersectionBy } from 'es-toolkit';
 import type { MergeDraft } from './MergeDraft';
 
-/** Lists the live payments that the server has and that this device had not seen on their invoice. */
-function listArrivedPayments(draft: MergeDraft): { invoice: Invoice; payment: Payment }[] {
-  return draft.listPulled('invoices').flatMap(invoice => {
-    const knownPayments = draft.getLocal('invoices', invoice.id)?.payments ?? [];
-    return differenceBy(listLivePayments(invoice), knownPayments, ({ id }) => id).map(payment => ({
-      invoice,
-      payment,
-    }));
-  });
+function getId(payment: Payment): string {
+  return payment.id;
+}
+
+function listServerPayments(draft: MergeDraft, invoice: Invoice): Payment[] {
+  return draft.getServerVersion('invoices', invoice.id)?.payments ?? [];
+}
+
+/** Lists the payments that this device had pulled or pushed before this merge. */
+function listKnownPayments(draft: MergeDraft, invoice: Invoice): Payment[] {
+  const entry = draft.getEntry('invoices', invoice.id);
+  if (!entry) return draft.getLocal('invoices', invoice.id)?.payments ?? [];
+  const sentPayments = entry.sentVersions.flatMap(version => version.payments);
+  const storedPayments = listServerPayments(draft, invoice);
+  const isStored = (sent: Payment) =>
+    storedPayments.some(({ id, amountPence }) => id === sent.id && amountPence === sent.amountPence);
+  return [...(entry.base?.payments ?? []), ...sentPayments.filter(isStored)];
+}
+
+function createDuplicateTest(draft: MergeDraft): (payment: Payment) => boolean {
+  const invoices = draft.listAll('invoices');
+  const listSynced = (invoice: Invoice) =>
+    intersectionBy(listLivePayments(invoice), listServerPayments(draft, invoice), getId);
+  const knownIds = new Set(invoices.flatMap(invoice => listKnownPayments(draft, invoice)).map(getId));
+  const idsOnLiveInvoices = new Set(
+    invoices
+      .filter(({ status }) => status !== 'void')
+      .flatMap(listSynced)
+      .map(getId),
+  );
+  const arrivedPayments = draft
+    .listPulled('invoices')
+    .flatMap(invoice =>
+      differenceBy(listSynced(invoice), draft.getEntry('invoices', invoice.id)?.base?.payments ?? [], getId),
+    );
+  const arrivedHashes = new Set(arrivedPayments.map(payment => payment.importHash));
+  // One credit can pay several invoices, so a known payment that merely moved is not a second record of its credit.
+  return ({ id, importHash }) =>
+    idsOnLiveInvoices.has(id) || (importHash !== null && !knownIds.has(id) && arrivedHashes.has(importHash));
 }
 
 /**
@@ -18,28 +48,15 @@ function listArrivedPayments(draft: MergeDraft): { invoice: Invoice; payment: Pa
  * when another device has put the same payment on a live invoice, or has recorded the same bank credit.
  */
 export function countPaymentsOnce(draft: MergeDraft): void {
-  const arrivals = listArrivedPayments(draft);
-  const knownIds = new Set(
-    draft
-      .listAll('invoices')
-      .flatMap(({ id }) => draft.getLocal('invoices', id)?.payments.map(payment => payment.id) ?? []),
-  );
-  const movedIds = new Set(
-    arrivals.filter(({ invoice }) => invoice.status !== 'void').map(({ payment }) => payment.id),
-  );
-  // One credit can pay several invoices, so only a payment that is new here shows that it was recorded again.
-  const importHashes = new Set(
-    arrivals.flatMap(({ payment }) => (knownIds.has(payment.id) ? [] : (payment.importHash ?? []))),
-  );
-  const isDuplicate = (payment: Payment) =>
-    movedIds.has(payment.id) || (payment.importHash !== null && importHashes.has(payment.importHash));
-
+  const isDuplicate = createDuplicateTest(draft);
   for (const invoice of draft.listUnsynced('invoices')) {
-    const serverPayments = draft.getServerVersion('invoices', invoice.id)?.payments ?? [];
-    const duplicates = differenceBy(listLivePayments(invoice), serverPayments, ({ id }) => id).filter(isDuplicate);
+    const unsyncedPayments = differenceBy(listLivePayments(invoice), listServerPayments(draft, invoice), getId);
+    const duplicates = unsyncedPayments.filter(isDuplicate);
     if (duplicates.length === 0) continue;
-    const payments = invoice.payments.filter(payment => !duplicates.includes(payment));
-    draft.set('invoices', deriveInvoiceStatus({ ...invoice, payments }));
+    draft.set(
+      'invoices',
+      deriveInvoiceStatus({ ...invoice, payments: differenceBy(invoice.payments, duplicates, getId) }),
+    );
     for (const payment of duplicates)
       draft.conflicts.push({ reason: 'paymentDuplicated', invoiceId: invoice.id, payment });
   }

@@ -104,8 +104,11 @@ export class MemoryServer {
     if (!RECORD_SCHEMAS[kind].safeParse(record).success) return false;
     const entitlement = this.listRecords('profile')[0]?.entitlement;
     if (kind === 'profile') return record.entitlement === entitlement;
-    if (kind === 'expenses')
-      return record.source === 'manual' || entitlement === 'pro' || this.tables.expenses.has(record.id);
+    if (kind === 'expenses') {
+      const stored = findRecord(this.tables, kind, record.id);
+      const isExempt = stored ? stored.source === 'statement' : record.deleted;
+      return record.source === 'manual' || entitlement === 'pro' || isExempt;
+    }
     if (kind !== 'invoices') return true;
     const stored = findRecord(this.tables, kind, record.id);
     return !stored || (stored.number === record.number && isEqual(stored.snapshot, record.snapshot));
