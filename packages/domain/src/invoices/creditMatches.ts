@@ -50,7 +50,8 @@ function reserveInvoices(state: MatchState, credit: HashedTransaction, invoices:
   const allocations = allocatePayment(invoices, credit.amountPence);
   for (const { invoice, amountPence } of allocations) {
     const payment = { id: credit.importHash, date: credit.date, amountPence, deleted: false, importHash: null };
-    state.unpaidInvoices.set(invoice.id, { ...invoice, payments: [...invoice.payments, payment] });
+    if (amountPence === getInvoiceBalancePence(invoice)) state.unpaidInvoices.delete(invoice.id);
+    else state.unpaidInvoices.set(invoice.id, { ...invoice, payments: [...invoice.payments, payment] });
   }
   return allocations;
 }
@@ -82,7 +83,7 @@ function matchByAmount(state: MatchState, credit: HashedTransaction, practiceId:
 
 /**
  * Suggests a payment for each statement credit that settles unpaid invoices and is not recorded yet, oldest first.
- * The suggestions never exceed an invoice's balance, so any of them can be accepted, in any order.
+ * Together the suggestions never exceed an invoice's balance. Match again after recording one.
  */
 export function matchCredits(
   data: Pick<AccountData, 'invoices' | 'practices'>,

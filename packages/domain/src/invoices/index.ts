@@ -3,6 +3,7 @@ export * from './creditMatches';
 export * from './debts';
 export * from './invoiceContent';
 export * from './invoiceForms';
+export * from './invoiceLines';
 export * from './invoiceLists';
 export * from './invoiceNumbers';
 export * from './invoiceStatus';

@@ -2,6 +2,7 @@ import type { DocumentBlock, DocumentColumn, LabelledValue, PrintDocument, TextG
 import { createRow, type Cell, type Paragraph, type Row } from './tableRows';
 
 const BLOCK_SPACING = 14;
+const MAX_GROUP_ROW_COUNT = 5;
 
 /** One HTML table, or one on each page that it spans. */
 export interface Section {
@@ -41,6 +42,17 @@ function createTableRow(columns: readonly DocumentColumn[], texts: readonly stri
   );
 }
 
+/** Keeps a row whose first cell is empty, such as a shift's mileage, on the page of the row that it continues. */
+function groupContinuedRows(rows: readonly (readonly string[])[]): (readonly string[])[][] {
+  const groups: (readonly string[])[][] = [];
+  for (const row of rows) {
+    const lastGroup = groups.at(-1);
+    if (row[0] === '' && lastGroup && lastGroup.length < MAX_GROUP_ROW_COUNT) lastGroup.push(row);
+    else groups.push([row]);
+  }
+  return groups;
+}
+
 function createValueCells(row: LabelledValue, labelWidthPercent: number, valueWidthPercent: number): Cell[] {
   const style = row.isEmphasized ? 'large' : 'body';
   return [
@@ -70,14 +82,16 @@ export function createBlockSection(block: DocumentBlock): Section {
     }
     case 'table': {
       const { columns, rows, totalRow } = block;
-      const bodyRows = rows.map(texts => createTableRow(columns, texts, 'body'));
-      const lastGroup = [...bodyRows.slice(-1), ...(totalRow ? [createTableRow(columns, totalRow, 'strong')] : [])];
+      const rowGroups = groupContinuedRows(rows).map(group =>
+        group.map(texts => createTableRow(columns, texts, 'body')),
+      );
+      const totalRows = totalRow ? [createTableRow(columns, totalRow, 'strong')] : [];
       const labels = columns.map(column => column.label);
       return {
         spaceBefore: BLOCK_SPACING,
         heading: createHeading(block.heading),
         columnLabels: createTableRow(columns, labels, 'label'),
-        rowGroups: [...bodyRows.slice(0, -1).map(row => [row]), lastGroup],
+        rowGroups: [...rowGroups.slice(0, -1), [...(rowGroups.at(-1) ?? []), ...totalRows]],
       };
     }
     case 'fields': {

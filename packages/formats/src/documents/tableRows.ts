@@ -7,16 +7,16 @@ export const PAGE_MARGIN_POINTS = 40;
 const CONTENT_WIDTH = 595 - 2 * PAGE_MARGIN_POINTS;
 const LINE_HEIGHT = 1.35;
 
-/** pdfmake ignores CSS padding and always applies these values, so any further space comes from margins. */
+/** The padding that pdfmake always applies. It reads any further space from a cell's margin, which WebViews ignore. */
 const CELL_PADDING = { horizontal: 4, vertical: 2 };
 const BORDER_WIDTH = 1;
 
 const TEXT_STYLES = {
-  title: { fontSize: 24, isBold: true, color: lightPalette.primary },
-  large: { fontSize: 12.5, isBold: true, color: lightPalette.text },
-  strong: { fontSize: 10, isBold: true, color: lightPalette.text },
-  label: { fontSize: 9.5, isBold: true, color: lightPalette.primary },
-  body: { fontSize: 10, isBold: false, color: lightPalette.text },
+  title: { fontSize: 26, isBold: true, color: lightPalette.primary },
+  large: { fontSize: 13, isBold: true, color: lightPalette.text },
+  strong: { fontSize: 10.5, isBold: true, color: lightPalette.text },
+  label: { fontSize: 10, isBold: true, color: lightPalette.primary },
+  body: { fontSize: 10.5, isBold: false, color: lightPalette.text },
   small: { fontSize: 8.5, isBold: false, color: lightPalette.textSecondary },
 };
 
@@ -56,7 +56,7 @@ function estimateWordWidth(word: string): number {
   return narrowCount * 0.56 + (word.length - narrowCount) * 0.9 + 0.28;
 }
 
-function estimateLineHeight({ text, style }: Paragraph, availableWidth: number): number {
+function estimateTextHeight({ text, style }: Paragraph, availableWidth: number): number {
   const { fontSize } = TEXT_STYLES[style];
   let lineCount = 1;
   let lineWidth = 0;
@@ -83,12 +83,13 @@ function renderCell({ paragraphs, widthPercent, align = 'left', appearance = 'pl
   const { css, horizontalInset, verticalInset } = CELL_APPEARANCES[appearance];
   const lines = splitIntoLines(paragraphs);
   const availableWidth = (CONTENT_WIDTH * widthPercent) / 100 - 2 * (CELL_PADDING.horizontal + horizontalInset);
-  const padding = `${CELL_PADDING.vertical}pt ${CELL_PADDING.horizontal}pt`;
-  const content = `<div style="margin:${verticalInset}pt ${horizontalInset}pt">${lines.map(renderLine).join('')}</div>`;
+  const padding = `${CELL_PADDING.vertical + verticalInset}pt ${CELL_PADDING.horizontal + horizontalInset}pt`;
+  const spacing = `padding:${padding};margin:${verticalInset}pt ${horizontalInset}pt`;
+  const content = lines.map(renderLine).join('');
   return {
-    html: `<td style="width:${widthPercent}%;padding:${padding};text-align:${align};border:0;${css}">${content}</td>`,
+    html: `<td style="width:${widthPercent}%;${spacing};text-align:${align};border:0;${css}">${content}</td>`,
     height:
-      sumBy(lines, line => estimateLineHeight(line, availableWidth)) +
+      sumBy(lines, line => estimateTextHeight(line, availableWidth)) +
       2 * (CELL_PADDING.vertical + verticalInset) +
       BORDER_WIDTH,
   };
