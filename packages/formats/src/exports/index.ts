@@ -1,0 +1,4 @@
+export * from './archiveEntries';
+export * from './createSummaryHtml';
+export * from './recordCsvs';
+export * from './writeArchive';
