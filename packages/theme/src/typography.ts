@@ -16,6 +16,7 @@ export const typography = {
   captionStrong: { fontFamily: fonts.semiBold, fontSize: 13, lineHeight: 18 },
   caption: { fontFamily: fonts.regular, fontSize: 13, lineHeight: 18 },
   micro: { fontFamily: fonts.semiBold, fontSize: 11, lineHeight: 15 },
+  footnote: { fontFamily: fonts.regular, fontSize: 11, lineHeight: 15 },
   overline: {
     fontFamily: fonts.semiBold,
     fontSize: 11,
