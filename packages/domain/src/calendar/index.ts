@@ -1,1 +1,8 @@
 export * from './calendarEvent';
+export * from './importCalendarEvents';
+export {
+  findImportRowProblem,
+  listCalendarImportRows,
+  type CalendarEventChoice,
+  type CalendarImportRow,
+} from './importRows';

@@ -12,7 +12,7 @@ export const NATION_LABELS: Record<Nation, string> = {
 export const pensionSettingsSchema = z.object({
   nation: z.enum(NATIONS),
   pensionEnabled: z.boolean(),
-  // NHS letters print the number as `SD 12/345678`.
+  // The number is often written with a prefix and separators, as `SD 12/345678`.
   pensionMembershipNumber: z
     .string()
     .transform(text => text.replace(/^\s*SD|[\s/-]/gi, ''))

@@ -38,6 +38,16 @@ describe('sample files', () => {
     expect(event?.location).toBe('Fernhollow Surgery, 1 Sample Street, Leeds');
   });
 
+  it.each([
+    ['LF', '\n'],
+    ['CR', '\r'],
+    ['a space and CRLF', ' \r\n'],
+    ['a blank line', '\r\n\r\n'],
+  ])('reads a file whose lines end with %s', (_name, lineEnding) => {
+    const bytes = readFixture('rota-no-vtimezone.ics');
+    expect(parseText(bytes.toString().replace(/\r?\n/g, lineEnding))).toEqual(parseCalendar(bytes, RANGE));
+  });
+
   it('reads a file saved as UTF-16', () => {
     const bytes = Buffer.from(`\uFEFF${readFixture('google.ics').toString()}`, 'utf16le');
     expect(parseCalendar(bytes, RANGE)).toEqual(parseCalendar(readFixture('google.ics'), RANGE));

@@ -127,10 +127,19 @@ function readEntry(event: ICAL.Component, resolveZone: (zoneId: string) => TimeZ
   };
 }
 
+/** Drops the trailing spaces that ical.js would read as part of a value. A space before a fold is content. */
+function normalizeLines(text: string): string {
+  const unfoldedText = text.replace(/(\r\n?|\n)[ \t]/g, '');
+  return unfoldedText
+    .split(/[\r\n]+/)
+    .map(line => line.trim())
+    .join('\r\n');
+}
+
 /** Returns the events of every VCALENDAR in `text`. Throws ical.js's own errors for malformed lines. */
 export function readEntries(text: string): CalendarEntry[] {
   // ICAL.parse returns one component or a list of them, depending on the count. A wrapper makes it always one.
-  const file = ICAL.Component.fromString(`BEGIN:VCALENDAR\r\n${text.trim()}\r\nEND:VCALENDAR`);
+  const file = ICAL.Component.fromString(`BEGIN:VCALENDAR\r\n${normalizeLines(text)}\r\nEND:VCALENDAR`);
   return file.getAllSubcomponents('vcalendar').flatMap(calendar => {
     const resolveZone = createZoneResolver(calendar);
     const isCancellation = readText(calendar, 'method').toUpperCase() === 'CANCEL';
