@@ -22,7 +22,8 @@ const IMPORT_ID_NAMESPACE = parseUuid('7b0c6f0e-5d1a-4c43-9a57-2f6e8b1d94c3');
 export function createImportHasher(): (transaction: StatementTransaction) => string {
   const occurrenceCounts = new Map<string, number>();
   return ({ date, amountPence, description }) => {
-    const key = `${date}|${amountPence}|${description.toLowerCase()}`;
+    // Re-saving a file in a spreadsheet can alter spacing and accented letters, so the hash leaves them out.
+    const key = `${date}|${amountPence}|${description.toLowerCase().replace(/[^a-z0-9]+/g, '')}`;
     const occurrenceIndex = occurrenceCounts.get(key) ?? 0;
     occurrenceCounts.set(key, occurrenceIndex + 1);
     return `${key}|${occurrenceIndex}`;

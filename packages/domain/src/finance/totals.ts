@@ -1,7 +1,8 @@
 import { sumBy } from 'es-toolkit';
 import type { DateRange, IsoDate } from '../core/dates';
 import type { AccountData } from '../records/accountData';
-import { getShiftTotalPence, type Shift } from '../records/shift';
+import type { Shift } from '../records/shift';
+import { sumEarnedPence } from '../shifts/amounts';
 import { listMonthSegments } from './periods';
 import { listRecordsInRange } from './recordsInRange';
 
@@ -37,14 +38,14 @@ export function calculateEarnings(shifts: AccountData['shifts'], range: DateRang
   const activeShifts = earningShifts.filter(shift => !shift.cancelled);
   const futureShifts = activeShifts.filter(shift => shift.date > today);
   return {
-    earnedPence: sumBy(earningShifts, getShiftTotalPence),
-    unworkedPence: sumBy(futureShifts, getShiftTotalPence),
+    earnedPence: sumEarnedPence(earningShifts),
+    unworkedPence: sumEarnedPence(futureShifts),
     shiftCount: activeShifts.length,
   };
 }
 
 export function calculateFinanceTotals(records: FinanceRecords, range: DateRange): FinanceTotals {
-  const earnedPence = sumBy(listEarningShifts(records.shifts, range), getShiftTotalPence);
+  const earnedPence = sumEarnedPence(listRecordsInRange(records.shifts, range));
   const spentPence = sumBy(listRecordsInRange(records.expenses, range), expense => expense.amountPence);
   return { earnedPence, spentPence, keptPence: earnedPence - spentPence };
 }
