@@ -1,9 +1,15 @@
-import { rejectAction, type AccountData, type ActionResult } from '@locumfolio/domain';
+import {
+  acceptChanges,
+  rejectAction,
+  type ActionFailure,
+  type AccountData,
+  type ActionResult,
+} from '@locumfolio/domain';
 import type { Clock, EngineSnapshot, SyncEngine, SyncPhase, SyncStatus } from './engineTypes';
-import type { LocalStore } from './local/localStore';
+import type { LocalStore, LocalWrite } from './local/localStore';
 import { LocalWriteError, Replica } from './local/Replica';
 import { stageChanges } from './local/stageChanges';
-import { getMetadata } from './local/tables';
+import { getMetadata, type Tables } from './local/tables';
 import type { RemoteStore } from './remoteStore';
 import { runSyncAttempt } from './runSyncAttempt';
 import { ServerConnection } from './ServerConnection';
@@ -70,21 +76,26 @@ export async function createSyncEngine({
     return phase === 'idle';
   }
 
-  async function commit<Value>(
-    computeChanges: (data: AccountData) => ActionResult<Value>,
-  ): Promise<ActionResult<Value>> {
-    let result: ActionResult<Value> = rejectAction('Your records are still loading. Try again in a moment.');
+  async function storeUserWrite(createWrite: (tables: Tables) => LocalWrite | null): Promise<ActionFailure | null> {
     try {
-      await replica.transact(tables => {
-        if (replica.view.data) result = computeChanges(replica.view.data);
-        return result.ok ? stageChanges(tables, result, clock.now()) : null;
-      });
+      await replica.transact(createWrite);
+      return null;
     } catch (error) {
       if (!(error instanceof LocalWriteError)) throw error;
       return { ok: false, error: { kind: 'storageFailed', message: STORAGE_FAILED_MESSAGE } };
     }
-    if (result.ok && scheduler.isPolling) void scheduler.requestAttempt();
-    return result;
+  }
+
+  async function commit<Value>(
+    computeChanges: (data: AccountData) => ActionResult<Value>,
+  ): Promise<ActionResult<Value>> {
+    let result: ActionResult<Value> = rejectAction('Your records are still loading. Try again in a moment.');
+    const failure = await storeUserWrite(tables => {
+      if (replica.view.data) result = computeChanges(replica.view.data);
+      return result.ok ? stageChanges(tables, result, clock.now()) : null;
+    });
+    if (!failure && result.ok && scheduler.isPolling) void scheduler.requestAttempt();
+    return failure ?? result;
   }
 
   await replica.open();
@@ -99,7 +110,8 @@ export async function createSyncEngine({
       return () => listeners.delete(listener);
     },
     commit,
-    dismissConflicts: conflictIds => replica.transact(() => ({ remove: { conflicts: [...conflictIds] } })),
+    dismissConflicts: async conflictIds =>
+      (await storeUserWrite(() => ({ remove: { conflicts: [...conflictIds] } }))) ?? acceptChanges({}),
     setDeviceValue: (key, value) => replica.transact(() => ({ put: { deviceValues: [{ id: key, value }] } })),
     syncNow() {
       isRetryRequested = true;

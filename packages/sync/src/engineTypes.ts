@@ -50,7 +50,7 @@ export interface SyncEngine {
    * transaction, then publishes them. A failed write resolves with a `storageFailed` error.
    */
   commit<Value>(computeChanges: (data: AccountData) => ActionResult<Value>): Promise<ActionResult<Value>>;
-  dismissConflicts(conflictIds: readonly string[]): Promise<void>;
+  dismissConflicts(conflictIds: readonly string[]): Promise<ActionResult>;
   /** Stores `value` under `key` in `deviceValues`. */
   setDeviceValue(key: string, value: unknown): Promise<void>;
   /** Pulls and pushes once, refused records included. Never rejects: the outcome is in `status`. */

@@ -5,4 +5,4 @@ export * from './createSyncEngine';
 export type * from './engineTypes';
 export * from './local/localStore';
 export * from './remoteStore';
-export type { KindedRecord, SyncedRecord } from './syncedRecords';
+export { attachKind, RECORD_KINDS, type KindedRecord, type SyncedRecord } from './syncedRecords';

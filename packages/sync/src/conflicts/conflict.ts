@@ -6,8 +6,14 @@ export type ConflictDetail =
   | { reason: 'editOverwritten'; losing: KindedRecord; fields: string[] | null }
   /** Rules 3 and 6: `payment` was left off the invoice because the server already had that money. */
   | { reason: 'paymentDuplicated'; invoiceId: string; payment: Payment }
-  /** Rule 4. `wasDelivered` is true when the practice may hold a copy. */
-  | { reason: 'invoiceVoided'; invoiceId: string; otherInvoiceId: string; wasDelivered: boolean }
+  /** Rule 4. `wasDelivered` is true when the practice may hold a copy, which bears `previousNumber`. */
+  | {
+      reason: 'invoiceVoided';
+      invoiceId: string;
+      otherInvoiceId: string;
+      previousNumber: string;
+      wasDelivered: boolean;
+    }
   /** Rule 5. */
   | { reason: 'invoiceRenumbered'; invoiceId: string; previousNumber: string; wasDelivered: boolean }
   /** Rule 8. */

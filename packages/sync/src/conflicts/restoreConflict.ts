@@ -13,6 +13,7 @@ import {
   type Action,
   type ActionContext,
   type ActionResult,
+  type IsoDate,
   type Payment,
   type Shift,
 } from '@locumfolio/domain';
@@ -92,3 +93,8 @@ export const restoreConflict: Action<Conflict> = (data, conflict, context) => {
   const result = restoreLosingValues(data, conflict, context);
   return result.ok ? { ...acceptChanges(result.changes), isRestoration: true } : result;
 };
+
+export function canRestoreConflict(data: AccountData, conflict: Conflict, today: IsoDate): boolean {
+  // The changes are discarded, so the time and the new ids do not matter.
+  return restoreConflict(data, conflict, { today, now: 0, createId: () => conflict.id }).ok;
+}

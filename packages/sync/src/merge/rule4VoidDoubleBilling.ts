@@ -14,6 +14,7 @@ export function voidDoubleBilling(draft: MergeDraft): void {
       reason: 'invoiceVoided',
       invoiceId: invoice.id,
       otherInvoiceId: otherInvoice.id,
+      previousNumber: invoice.number,
       wasDelivered: isDelivered(invoice),
     });
   }

@@ -44,11 +44,7 @@ export class MemoryServer {
   }
 
   setEntitlement(entitlement: Entitlement): void {
-    this.writeAsAdmin(
-      this.listRecords('profile').map(profile =>
-        attachKind('profile', { ...profile, entitlement, updatedAt: profile.updatedAt + 1 }),
-      ),
-    );
+    this.writeAsAdmin(this.listRecords('profile').map(profile => attachKind('profile', { ...profile, entitlement })));
   }
 
   deleteAccount(deletedAt = 1): void {
