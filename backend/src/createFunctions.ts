@@ -3,8 +3,10 @@ import type { App } from 'firebase-admin/app';
 import { getAuth } from 'firebase-admin/auth';
 import { getFirestore } from 'firebase-admin/firestore';
 import { onCall, type CallableFunction, type CallableOptions } from 'firebase-functions/https';
+import { onSchedule } from 'firebase-functions/scheduler';
 import { deleteAccount } from './accounts/deleteAccount';
 import type { BackendContext, Mailer, ObjectStore, RateLimits } from './context';
+import { runDailyMaintenance } from './maintenance/runDailyMaintenance';
 import { downloadReceipt, receiptDownloadSchema, receiptUploadSchema, uploadReceipt } from './receipts/receiptFiles';
 import { getCallerIp, parseRequest, requireUserId } from './requests';
 import { DEFAULT_RATE_LIMITS } from './signIn/rateLimits';
@@ -56,5 +58,10 @@ export function createFunctions({ app, secrets = [], rateLimits, getNow = Date.n
     }),
   };
 
-  return { ...callables };
+  const dailyMaintenance = onSchedule(
+    { ...RUNTIME_OPTIONS, secrets, schedule: '0 9 * * *', timeZone: 'Europe/London', timeoutSeconds: 1800 },
+    () => runDailyMaintenance(context),
+  );
+
+  return { ...callables, dailyMaintenance };
 }
