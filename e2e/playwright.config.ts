@@ -38,7 +38,7 @@ export default defineConfig({
     : {
         command: `npx vite build ${VITE_ARGUMENTS} && npx vite preview ${VITE_ARGUMENTS}`,
         cwd: '..',
-        env: { NODE_ENV: 'production' },
+        env: { NODE_ENV: 'production', VITE_CONFIG_NATIVE_IGNORE_WARNING: 'true' },
         url: baseURL,
         timeout: 300_000,
       },

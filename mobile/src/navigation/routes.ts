@@ -35,7 +35,7 @@ export type RootParams = {
 
   ExpenseEditor: { expenseId?: string } | undefined;
   StatementImport: undefined;
-  Exports: undefined;
+  Exports: { period?: 'allTime' } | undefined;
   Pension: undefined;
   FormB: { month: IsoMonth };
   Tax: { taxYear?: string } | undefined;
