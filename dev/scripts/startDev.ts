@@ -2,6 +2,8 @@ import { join } from 'node:path';
 import { pick } from 'es-toolkit';
 import { readPortOffset } from '../emulatorEnvironment';
 import { DEV_HOST, getPorts } from '../ports';
+import { DEMO_EMAIL } from '../seed/samples';
+import { seedDemoAccount } from '../seed/seedDemoAccount';
 import { assertPortsFree } from './prerequisites';
 import { REPOSITORY_ROOT, runScript, startProcess } from './processes';
 import { startBackend } from './startBackend';
@@ -19,8 +21,11 @@ async function startDev(): Promise<number> {
 
   console.log('Starting the Firebase emulators, which takes about half a minute…');
   const backend = await startBackend({ portOffset, dataDirectory: join(REPOSITORY_ROOT, 'dev/.data') });
+  await seedDemoAccount();
 
-  const vite = startProcess('npx', ['vite', '--config', 'dev/web/vite.config.ts', '--logLevel', 'warn']);
+  const vite = startProcess('npx', ['vite', '--config', 'dev/web/vite.config.ts', '--logLevel', 'warn'], {
+    environment: { VITE_CONFIG_NATIVE_IGNORE_WARNING: 'true' },
+  });
   const metro = startProcess('npm', [
     'start',
     '--silent',
@@ -38,6 +43,7 @@ Locumfolio is running. Ctrl-C saves the data and stops everything.
 
   Web app     ${getUrl(ports.web)}
   Inbox       ${getUrl(ports.inbox)}  (sign-in codes arrive here)
+  Demo login  ${DEMO_EMAIL}  (any other address gets an empty account)
   Metro       ${getUrl(ports.metro)}  (then: npm run ios, or npm run android)
   Auth        ${getUrl(ports.auth)}
   Firestore   ${getUrl(ports.firestore)}
