@@ -4,7 +4,7 @@ import { initialWindowMetrics } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 import type { FakeBilling } from '../billing.fake';
 
-export const PURCHASE_OUTCOMES = ['pro', 'free', 'cancelled', 'failed'] as const;
+const PURCHASE_OUTCOMES = ['pro', 'free', 'cancelled', 'failed'] as const;
 
 /**
  * Picks the billing fake's next outcome. Both dev entries render it after `<App>`. It appears only while the

@@ -2,8 +2,8 @@
 import { mkdir, readFile } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import sharp from 'sharp';
+import { MOBILE_DIRECTORY } from './runCommand';
 
-const MOBILE_DIRECTORY = join(__dirname, '..');
 const ANDROID_DENSITY_SCALES = { mdpi: 1, hdpi: 1.5, xhdpi: 2, xxhdpi: 3, xxxhdpi: 4 };
 const TILE_PATTERN = /<rect width="40"[^>]*\/>/;
 
