@@ -28,3 +28,8 @@ export function formatPracticeSummary({ hourlyRatePence, sessionRatePence, oneWa
   else if (sessionRatePence !== null) rate = `${formatPence(sessionRatePence)} a session`;
   return oneWayMiles > 0 ? `${rate} · ${formatCount(oneWayMiles, 'mile')}` : rate;
 }
+
+/** Joins the lines of `address` with commas. */
+export function formatAddressLine(address: string): string {
+  return address.replace(/[\s,]*[\r\n][\s,]*/g, ', ');
+}

@@ -45,18 +45,23 @@ export function findDefaultRatePence(data: AccountData, practice: Practice, rate
   );
 }
 
-/** Returns the break and rate type last used with `range` at the practice, or no break and its usual rate type. */
-export function getDefaultPattern(data: AccountData, practice: Practice, { start, end }: TimeRange): ShiftPattern {
-  const patterns = listUsualPatterns(data, practice.id);
-  const matchingPattern = patterns.find(pattern => pattern.start === start && pattern.end === end);
-  if (matchingPattern) return matchingPattern;
+export function findUsualPattern(
+  data: AccountData,
+  practiceId: string,
+  { start, end }: TimeRange,
+): ShiftPattern | undefined {
+  return listUsualPatterns(data, practiceId).find(pattern => pattern.start === start && pattern.end === end);
+}
+
+function getUsualRateType(data: AccountData, practice: Practice): RateType {
   const hasOnlySessionRate = practice.hourlyRatePence === null && practice.sessionRatePence !== null;
-  return {
-    start,
-    end,
-    breakMinutes: 0,
-    rateType: patterns[0]?.rateType ?? (hasOnlySessionRate ? 'session' : 'hourly'),
-  };
+  return listUsualPatterns(data, practice.id)[0]?.rateType ?? (hasOnlySessionRate ? 'session' : 'hourly');
+}
+
+/** Returns the break and rate type last used with these times at the practice, or no break and its usual rate type. */
+export function getDefaultPattern(data: AccountData, practice: Practice, { start, end }: TimeRange): ShiftPattern {
+  const usualPattern = findUsualPattern(data, practice.id, { start, end });
+  return usualPattern ?? { start, end, breakMinutes: 0, rateType: getUsualRateType(data, practice) };
 }
 
 /** True when another uncancelled shift already takes the user to the practice on `date`. */

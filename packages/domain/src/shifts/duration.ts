@@ -1,4 +1,4 @@
-import { addDays, type IsoDate } from '../core/dates';
+import { addDays, countDaysBetween, type IsoDate } from '../core/dates';
 import { convertFromUkTime, convertTimeToMinutes, MINUTES_PER_DAY, type WallTime } from '../core/times';
 import type { Shift } from '../records/shift';
 
@@ -58,4 +58,12 @@ export function detectClockChangeMinutes(range: DatedTimeRange): Shift['clockCha
 /** Formats as `09:00–13:30`. */
 export function formatTimeRange({ start, end }: TimeRange): string {
   return `${start}–${end}`;
+}
+
+/** Says how soon a shift that has not ended starts: `Now`, `Today`, `Tomorrow` or `In 3 days`. */
+export function formatStartsIn({ date, start }: DatedTimeRange, today: IsoDate, time: WallTime): string {
+  const dayCount = countDaysBetween(today, date);
+  if (dayCount < 0 || (dayCount === 0 && start <= time)) return 'Now';
+  if (dayCount === 0) return 'Today';
+  return dayCount === 1 ? 'Tomorrow' : `In ${dayCount} days`;
 }

@@ -9,5 +9,6 @@ export * from './saveShift';
 export * from './search';
 export * from './shiftActions';
 export * from './shiftForm';
+export * from './shiftFormChanges';
 export * from './shiftFormValues';
 export * from './warnings';

@@ -6,7 +6,14 @@ export const MAX_REPEAT_COUNT = 104;
 export type ShiftRepeat =
   { kind: 'never' } | { kind: 'weekly' | 'fortnightly'; untilDate: IsoDate } | { kind: 'dates'; dates: IsoDate[] };
 
-export const REPEAT_INTERVAL_DAYS = { weekly: 7, fortnightly: 14 } as const;
+const REPEAT_INTERVAL_DAYS = { weekly: 7, fortnightly: 14 } as const;
+const DEFAULT_REPEAT_COUNT = 3;
+
+export function createDefaultRepeat(kind: ShiftRepeat['kind'], date: IsoDate): ShiftRepeat {
+  if (kind === 'never') return { kind };
+  if (kind === 'dates') return { kind, dates: [] };
+  return { kind, untilDate: addDays(date, DEFAULT_REPEAT_COUNT * REPEAT_INTERVAL_DAYS[kind]) };
+}
 
 /** Returns the dates on which a shift on `date` repeats, in order and without `date` itself. */
 export function listRepeatDates(date: IsoDate, repeat: ShiftRepeat): IsoDate[] {

@@ -1,5 +1,6 @@
 import { sumBy } from 'es-toolkit';
 import * as z from 'zod';
+import type { IsoDate } from '../core/dates';
 import {
   createMilesInput,
   createOptionalInput,
@@ -17,8 +18,8 @@ import { MAX_MILEAGE_RATE_PENCE } from '../records/profile';
 import { MAX_EXTRAS_PER_SHIFT } from '../records/shift';
 import { calculateShiftAmounts } from './amounts';
 import { CLOCK_CHANGE_BILLINGS, getBilledClockChangeMinutes } from './clockChange';
-import { getWorkedMinutes, hasPositiveLength } from './duration';
-import { findScheduleProblem } from './saveShift';
+import { detectClockChangeMinutes, getRotaMinutes, getWorkedMinutes, hasPositiveLength } from './duration';
+import { findClockChangeDate, findScheduleProblem } from './saveShift';
 
 function defaultToZero(input: z.ZodType<number, string>) {
   return createOptionalInput(input).transform(value => value ?? 0);
@@ -84,4 +85,16 @@ export function previewShift(values: ShiftFormValues): ShiftPreview | null {
   const extrasPence = sumBy(input.extras, extra => extra.amountPence);
   const totalPence = payPence + mileagePence + extrasPence;
   return { workedMinutes: getWorkedMinutes(terms), payPence, mileagePence, extrasPence, totalPence };
+}
+
+const timesSchema = pricingSchema.pick({ date: true, start: true, end: true });
+
+/** Returns the first occurrence that needs the clock-change question, with its two lengths before any break. */
+export function describeClockChange(
+  values: ShiftFormValues,
+): { date: IsoDate; rotaMinutes: number; workedMinutes: number } | null {
+  const date = timesSchema.safeParse(values).success ? findClockChangeDate(values) : undefined;
+  if (!date) return null;
+  const rotaMinutes = getRotaMinutes(values);
+  return { date, rotaMinutes, workedMinutes: rotaMinutes + detectClockChangeMinutes({ ...values, date }) };
 }

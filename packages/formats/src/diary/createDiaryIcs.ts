@@ -1,4 +1,10 @@
-import { getShiftTimestamps, listShiftsByDate, type AccountData, type Shift } from '@locumfolio/domain';
+import {
+  formatAddressLine,
+  getShiftTimestamps,
+  listShiftsByDate,
+  type AccountData,
+  type Shift,
+} from '@locumfolio/domain';
 import { strToU8 } from 'fflate';
 import ICAL from 'ical.js';
 
@@ -23,7 +29,7 @@ function createEvent(shift: Shift, practices: AccountData['practices']): ICAL.Co
   event.addPropertyWithValue('dtend', createUtcTime(endTimestamp));
   event.addPropertyWithValue('summary', practice?.name ?? 'Locum shift');
   event.addPropertyWithValue('status', getEventStatus(shift));
-  if (practice?.address) event.addPropertyWithValue('location', practice.address.split(/[\r\n]+/).join(', '));
+  if (practice?.address) event.addPropertyWithValue('location', formatAddressLine(practice.address));
   // ical.js escapes line feeds but not carriage returns.
   if (shift.notes) event.addPropertyWithValue('description', shift.notes.replace(/\r\n?/g, '\n'));
   return event;

@@ -1,0 +1,79 @@
+import {
+  formatCount,
+  formatDate,
+  listShiftWarnings,
+  saveShift,
+  type Shift,
+  type ShiftFormValues,
+  type ShiftWarning,
+} from '@locumfolio/domain';
+import { useDiscardGuard } from '../../../navigation';
+import { useAccountData, useDispatch } from '../../../store';
+import { FormTextField, Notice, Page, useFeedback } from '../../../ui';
+import { ShiftMenu } from '../ShiftMenu';
+import { ClockChangeQuestion } from './ClockChangeQuestion';
+import { PayFields } from './PayFields';
+import { PracticeField } from './PracticeField';
+import { ScheduleFields } from './ScheduleFields';
+import { ShiftFormFooter } from './ShiftFormFooter';
+import { useShiftForm } from './useShiftForm';
+
+const MAX_LISTED_WARNINGS = 3;
+
+function formatWarnings(warnings: readonly ShiftWarning[]): string {
+  const lines = warnings.slice(0, MAX_LISTED_WARNINGS).map(warning => warning.message);
+  const unlistedCount = warnings.length - lines.length;
+  if (unlistedCount > 0) lines.push(`It overlaps ${formatCount(unlistedCount, 'other shift')} too.`);
+  return lines.join('\n');
+}
+
+export function ShiftForm({ shift, defaultValues }: { shift?: Shift; defaultValues: ShiftFormValues }) {
+  const data = useAccountData();
+  const dispatch = useDispatch();
+  const { showToast, requestConfirmation } = useFeedback();
+  const state = useShiftForm(defaultValues, shift);
+  const { form, values } = state;
+  const { isDirty } = form.formState;
+  const leaveScreen = useDiscardGuard(isDirty);
+
+  function acceptWarnings(warnings: readonly ShiftWarning[]): Promise<boolean> {
+    return requestConfirmation({
+      title: 'Check this shift',
+      message: formatWarnings(warnings),
+      confirmLabel: 'Save anyway',
+      cancelLabel: 'Keep editing',
+    });
+  }
+
+  const handleSave = form.handleSubmit(
+    async fields => {
+      const input = { ...fields, shiftId: shift?.id };
+      const warnings = listShiftWarnings(data, input);
+      if (warnings.length > 0 && !(await acceptWarnings(warnings))) return;
+      const result = await dispatch(saveShift, input, form);
+      if (!result.ok) return;
+      const savedCount = result.value.length;
+      const date = formatDate(input.date, 'weekdayDayMonth');
+      showToast({ message: savedCount > 1 ? `${savedCount} shifts saved` : `Shift saved for ${date}` });
+      leaveScreen();
+    },
+    // The field at fault may have scrolled out of view.
+    () => showToast({ message: 'Not saved yet. Check the details in red.', tone: 'neutral' }),
+  );
+
+  return (
+    <Page
+      title={shift ? 'Edit shift' : 'New shift'}
+      leading="close"
+      action={shift && <ShiftMenu shift={shift} hasUnsavedChanges={isDirty} onDone={() => leaveScreen()} />}
+      footer={<ShiftFormFooter values={values} onSave={handleSave} />}
+    >
+      {shift?.status === 'draft' && <Notice tone="info" message="This is a draft. Saving it confirms the shift." />}
+      <PracticeField {...state} />
+      <ScheduleFields {...state} />
+      <ClockChangeQuestion {...state} />
+      <PayFields {...state} shiftId={shift?.id} />
+      <FormTextField form={form} name="notes" label="Notes" placeholder="Room, contact, what to bring" multiline />
+    </Page>
+  );
+}

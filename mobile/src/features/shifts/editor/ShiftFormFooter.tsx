@@ -1,0 +1,32 @@
+import { formatPence, previewShift, type ShiftFormValues, type ShiftPreview } from '@locumfolio/domain';
+import { StyleSheet } from 'react-native';
+import { Button, Row, Stack, Text } from '../../../ui';
+
+function formatBreakdown({ payPence, mileagePence, extrasPence }: ShiftPreview): string {
+  const parts = [`Pay ${formatPence(payPence)}`];
+  if (mileagePence > 0) parts.push(`Mileage ${formatPence(mileagePence)}`);
+  if (extrasPence > 0) parts.push(`Extras ${formatPence(extrasPence)}`);
+  return parts.join(' · ');
+}
+
+/** The live preview beside the Save button. */
+export function ShiftFormFooter({ values, onSave }: { values: ShiftFormValues; onSave: () => Promise<void> }) {
+  const preview = previewShift(values);
+  const incompleteMessage =
+    values.ratePence.trim() === '' ? 'Enter a rate to see the pay' : 'Check the times and amounts';
+  return (
+    <Row>
+      <Stack fill gap="none" accessible aria-live="polite">
+        <Text variant="heading">{preview ? formatPence(preview.totalPence) : '£—'}</Text>
+        <Text variant="caption" color="textSecondary">
+          {preview ? formatBreakdown(preview) : incompleteMessage}
+        </Text>
+      </Stack>
+      <Button label="Save shift" onPress={onSave} style={styles.button} />
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: { width: '38%', maxWidth: 180 },
+});
