@@ -122,7 +122,7 @@ function DiaryPage({ params }: { params: TabParams['Shifts'] }) {
         {isWide || typedQuery !== null ? (
           <SearchField label="Search shifts" value={typedQuery ?? ''} onChange={setTypedQuery} autoFocus={!isWide} />
         ) : (
-          <SegmentedControl
+          <SegmentedControl<typeof view>
             label="View"
             options={VIEW_OPTIONS}
             value={view}
