@@ -1,2 +1,3 @@
+export * from './accountDeletion';
 export * from './backendApi';
 export * from './signIn';

@@ -12,7 +12,8 @@ const signInCodeInput = z
 export const signInRequestSchema = z.object({ email: emailInput });
 export const signInVerificationSchema = z.object({ email: emailInput, code: signInCodeInput });
 
-/** Returns the code's digits from typed or pasted `text`, such as `Your code is 123 456`. */
+/** Returns the code's digits from typed or pasted `text`. A whole code wins over any digits that precede it. */
 export function extractSignInCode(text: string): string {
-  return text.replace(/\D/g, '').slice(0, SIGN_IN_CODE_LENGTH);
+  const wholeCode = text.match(/\d+/g)?.find(digits => digits.length === SIGN_IN_CODE_LENGTH);
+  return wholeCode ?? text.replace(/\D/g, '').slice(0, SIGN_IN_CODE_LENGTH);
 }
