@@ -1,9 +1,8 @@
+import { PAGE_MARGIN_POINTS } from '@locumfolio/formats';
 import htmlToPdfmake from 'html-to-pdfmake';
 import pdfMake from 'pdfmake';
 import boldFontUrl from 'pdfmake/fonts/Roboto/Roboto-Medium.ttf?url';
 import regularFontUrl from 'pdfmake/fonts/Roboto/Roboto-Regular.ttf?url';
-
-const PAGE_MARGIN_POINTS = 40;
 
 const regularFont = new URL(regularFontUrl, location.origin).href;
 const boldFont = new URL(boldFontUrl, location.origin).href;
