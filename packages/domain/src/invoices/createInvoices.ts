@@ -45,7 +45,7 @@ function resolveRequest(data: AccountData, request: InvoiceRequest): InvoiceWork
   if (!practice || shifts.some(shift => shift.practiceId !== practice.id)) {
     return rejectInput('shiftIds', 'Every shift on an invoice must be at the same practice');
   }
-  const missingDetails = listMissingInvoiceDetails(data.profile, practice);
+  const missingDetails = listMissingInvoiceDetails(data.profile, [practice]);
   if (missingDetails[0]) return rejectInput(missingDetails[0].field, describeMissingInvoiceDetails(missingDetails));
   return { practice, shifts, pensionable: request.pensionable };
 }

@@ -1,6 +1,10 @@
 import * as z from 'zod';
 import { dateInput, positivePenceInput } from '../core/inputFields';
 
+export const paidDateFormSchema = z.object({ date: dateInput });
+
+export const dueDateFormSchema = z.object({ dueDate: dateInput });
+
 export const paymentFormSchema = z.object({
   invoiceIds: z.array(z.string()).min(1, 'Tick at least one invoice'),
   amountPence: positivePenceInput,

@@ -66,3 +66,8 @@ export function findLatestReissue(invoices: AccountData['invoices'], invoice: In
   const replacement = invoice.replacedByInvoiceId === null ? undefined : invoices.get(invoice.replacedByInvoiceId);
   return replacement ? findLatestReissue(invoices, replacement) : invoice;
 }
+
+/** Returns the void invoice that `invoice` was reissued from, if any. */
+export function findReplacedInvoice(invoices: AccountData['invoices'], invoice: Invoice): Invoice | undefined {
+  return listInvoices(invoices).find(candidate => candidate.replacedByInvoiceId === invoice.id);
+}

@@ -1,3 +1,4 @@
+import { range } from 'es-toolkit';
 import type { Invoice } from '../records/invoice';
 import type { Profile } from '../records/profile';
 
@@ -18,4 +19,15 @@ export function allocateInvoiceNumber(
   let sequenceNumber = nextInvoiceNumber;
   while (usedNumbers.has(formatInvoiceNumber(invoicePrefix, sequenceNumber).toUpperCase())) sequenceNumber += 1;
   return { number: formatInvoiceNumber(invoicePrefix, sequenceNumber), nextInvoiceNumber: sequenceNumber + 1 };
+}
+
+/** Returns the numbers that the next `count` invoices will take. */
+export function listNextInvoiceNumbers(profile: Profile, invoices: Iterable<Invoice>, count: number): string[] {
+  const existingInvoices = [...invoices];
+  let { nextInvoiceNumber } = profile;
+  return range(count).map(() => {
+    const allocation = allocateInvoiceNumber({ ...profile, nextInvoiceNumber }, existingInvoices);
+    nextInvoiceNumber = allocation.nextInvoiceNumber;
+    return allocation.number;
+  });
 }

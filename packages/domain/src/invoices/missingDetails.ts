@@ -7,14 +7,18 @@ export interface MissingInvoiceDetail {
   form: 'profile' | 'bank' | 'practice';
   /** Names the field within a sentence: `your sort code`. */
   label: string;
+  practiceId?: string;
 }
 
 export function getBillingAddress(practice: Practice): string {
   return practice.billingAddress.trim() === '' ? practice.address : practice.billingAddress;
 }
 
-/** Lists the details that a UK invoice must show and that are still blank. Without `practice`, only the user's own. */
-export function listMissingInvoiceDetails(profile: Profile, practice?: Practice): MissingInvoiceDetail[] {
+/** Lists the details that a UK invoice must show and that are still blank. */
+export function listMissingInvoiceDetails(
+  profile: Profile,
+  practices: readonly Practice[] = [],
+): MissingInvoiceDetail[] {
   const details: (MissingInvoiceDetail & { value: string })[] = [
     { field: 'name', form: 'profile', label: 'your name', value: profile.name },
     { field: 'address', form: 'profile', label: 'your address', value: profile.address },
@@ -22,9 +26,15 @@ export function listMissingInvoiceDetails(profile: Profile, practice?: Practice)
     { field: 'sortCode', form: 'bank', label: 'your sort code', value: profile.sortCode },
     { field: 'accountNumber', form: 'bank', label: 'your account number', value: profile.accountNumber },
   ];
-  if (practice) {
+  for (const practice of practices) {
     const label = `the address of ${practice.name}`;
-    details.push({ field: 'practiceAddress', form: 'practice', label, value: getBillingAddress(practice) });
+    details.push({
+      field: 'practiceAddress',
+      form: 'practice',
+      label,
+      practiceId: practice.id,
+      value: getBillingAddress(practice),
+    });
   }
   return details.filter(({ value }) => value.trim() === '').map(({ value, ...detail }) => detail);
 }

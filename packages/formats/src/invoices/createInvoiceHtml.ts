@@ -1,24 +1,11 @@
 import { formatDate, formatPence, formatSortCode, type Invoice, type InvoicePension } from '@locumfolio/domain';
 import { createDocumentHtml, createFileName, type DocumentBlock, type LabelledValue } from '../documents';
 
-/** The fields that the PDF prints. Status and payments are left out, so the document never changes with them. */
-export type PrintedInvoice = Pick<
-  Invoice,
-  | 'number'
-  | 'issueDate'
-  | 'dueDate'
-  | 'subtotalPence'
-  | 'mileageTotalPence'
-  | 'expensesTotalPence'
-  | 'totalPence'
-  | 'snapshot'
->;
-
 function formatOptionalLine(label: string, value: string): string {
   return value === '' ? '' : `${label} ${value}`;
 }
 
-function createLinesBlock({ snapshot: { lines } }: PrintedInvoice): DocumentBlock {
+function createLinesBlock({ snapshot: { lines } }: Invoice): DocumentBlock {
   return {
     kind: 'table',
     columns: [
@@ -34,7 +21,7 @@ function createLinesBlock({ snapshot: { lines } }: PrintedInvoice): DocumentBloc
   };
 }
 
-function listTotals(invoice: PrintedInvoice): LabelledValue[] {
+function listTotals(invoice: Invoice): LabelledValue[] {
   const additions = [
     { label: 'Mileage', amountPence: invoice.mileageTotalPence },
     { label: 'Expenses', amountPence: invoice.expensesTotalPence },
@@ -58,11 +45,12 @@ function createPensionBlock(pension: InvoicePension): DocumentBlock {
   return { kind: 'details', groups: [{ heading: 'NHS pension', lines }] };
 }
 
-export function createInvoiceHtml(invoice: PrintedInvoice): string {
+/** Payments are not printed, so a copy made in later years matches the one that was sent. */
+export function createInvoiceHtml(invoice: Invoice): string {
   const { issuer, practice, bank, pension } = invoice.snapshot;
   const purchaseOrderLine = formatOptionalLine('Purchase order', practice.purchaseOrderReference);
   return createDocumentHtml({
-    title: 'Invoice',
+    title: invoice.status === 'void' ? 'Void invoice' : 'Invoice',
     subtitleLines: [invoice.number, `Issued ${formatDate(invoice.issueDate)} · Due ${formatDate(invoice.dueDate)}`],
     issuer: {
       heading: issuer.name,
@@ -90,6 +78,6 @@ export function createInvoiceHtml(invoice: PrintedInvoice): string {
 }
 
 /** Formats as `INV-0042-Fernhollow-Surgery.pdf`. */
-export function createInvoiceFileName(invoice: PrintedInvoice): string {
+export function createInvoiceFileName(invoice: Invoice): string {
   return createFileName(`${invoice.number} ${invoice.snapshot.practice.name}`, 'pdf');
 }

@@ -48,6 +48,10 @@ describe('createInvoiceHtml', () => {
     expect(getPrintedText(invoice)).not.toMatch(/pension/i);
   });
 
+  it('titles a void invoice as void', () => {
+    expect(getPrintedText(createTestInvoice({ status: 'void' }))).toContain('Void invoice INV-0001');
+  });
+
   it('is unchanged by payments', () => {
     const invoice = createTestInvoice();
     const paidInvoice: Invoice = { ...invoice, status: 'paid', payments: [createTestPayment()] };

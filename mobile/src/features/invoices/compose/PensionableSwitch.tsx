@@ -1,0 +1,14 @@
+import { formatPence, type InvoiceContent } from '@locumfolio/domain';
+import { SwitchRow } from '../../../ui';
+
+interface Props {
+  content: InvoiceContent;
+  value: boolean;
+  onChange: (isPensionable: boolean) => void;
+}
+
+export function PensionableSwitch({ content, value, onChange }: Props) {
+  const contributionPence = content.snapshot.pension?.employerContributionPence ?? 0;
+  const hint = contributionPence > 0 ? `Adds ${formatPence(contributionPence)} employer contribution` : undefined;
+  return <SwitchRow label="Pensionable" hint={hint} value={value} onChange={onChange} />;
+}

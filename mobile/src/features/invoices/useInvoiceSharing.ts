@@ -1,0 +1,60 @@
+import { markInvoiceShared, type Invoice } from '@locumfolio/domain';
+import {
+  createFormAFileName,
+  createFormAHtml,
+  createInvoiceFileName,
+  createInvoiceHtml,
+  type InvoiceMessage,
+} from '@locumfolio/formats';
+import { useMemo } from 'react';
+import { useServices } from '../../services/ServicesContext';
+import type { FileContent, SharingService } from '../../services/types';
+import { useAccountData, useDispatch } from '../../store';
+import { useFeedback, usePdf } from '../../ui';
+
+type SendOutcome = Awaited<ReturnType<SharingService['composeEmail']>>;
+
+export const ATTACH_DOWNLOAD_MESSAGE = 'The PDF is in your downloads: attach it to the e-mail before you send it.';
+
+const PDF_MIME_TYPE = 'application/pdf';
+
+/** Prepares an invoice's PDF, and shares or e-mails it together with its Form A worksheet, if it has one. */
+export function useInvoiceSharing(invoice: Invoice) {
+  const services = useServices();
+  const data = useAccountData();
+  const dispatch = useDispatch();
+  const { showToast } = useFeedback();
+  const html = useMemo(() => createInvoiceHtml(invoice), [invoice]);
+  const formAHtml = useMemo(() => createFormAHtml(data, invoice), [data, invoice]);
+  const pdf = usePdf(html);
+  const recipient = data.practices.get(invoice.practiceId)?.contactEmail ?? null;
+
+  async function createFiles(): Promise<FileContent[]> {
+    const bytes = pdf.bytes ?? (await services.pdf.createPdf(html));
+    const invoiceFile = { name: createInvoiceFileName(invoice), mimeType: PDF_MIME_TYPE, bytes };
+    if (formAHtml === null) return [invoiceFile];
+    const formABytes = await services.pdf.createPdf(formAHtml);
+    return [invoiceFile, { name: createFormAFileName(invoice), mimeType: PDF_MIME_TYPE, bytes: formABytes }];
+  }
+
+  /** A failure is shown to the user, and resolves as `cancelled`. */
+  async function deliverFiles(deliver: (files: FileContent[]) => Promise<SendOutcome>): Promise<SendOutcome> {
+    try {
+      const outcome = await deliver(await createFiles());
+      if (outcome !== 'cancelled') await dispatch(markInvoiceShared, { invoiceId: invoice.id });
+      return outcome;
+    } catch {
+      showToast({ message: `Couldn’t share ${invoice.number}. Please try again.`, tone: 'danger' });
+      return 'cancelled';
+    }
+  }
+
+  return {
+    pdf,
+    recipient,
+    hasFormA: formAHtml !== null,
+    shareInvoice: () => deliverFiles(files => services.sharing.shareFiles(files)),
+    emailInvoice: (message: InvoiceMessage) =>
+      deliverFiles(attachments => services.sharing.composeEmail({ ...message, to: recipient, attachments })),
+  };
+}
