@@ -5,7 +5,7 @@ import {
   formatPence,
   getInvoiceOverpaidPence,
   isInvoiceOverdue,
-  isPartPaid,
+  listPartPaidPensionInvoices,
 } from '@locumfolio/domain';
 import { useRecordNavigation } from '../../../navigation';
 import { useRecords, useToday } from '../../../store';
@@ -17,6 +17,7 @@ export function InvoiceNotices({ invoice, commands }: InvoiceCommandProps) {
   const { openInvoice } = useRecordNavigation();
   const invoices = useRecords(data => data.invoices);
   const today = useToday();
+  const isAwaitingFormB = useRecords(data => listPartPaidPensionInvoices(data).includes(invoice));
   const latestReissue = findLatestReissue(invoices, invoice);
   const replacedInvoice = findReplacedInvoice(invoices, invoice);
   const overpaidPence = getInvoiceOverpaidPence(invoice);
@@ -51,7 +52,7 @@ export function InvoiceNotices({ invoice, commands }: InvoiceCommandProps) {
           message="It all counts as paid. If you refund the difference or put it towards another invoice, remove the payment below and record it again."
         />
       )}
-      {commands.hasFormA && isPartPaid(invoice) && (
+      {isAwaitingFormB && (
         <Notice tone="info" message="This invoice joins the pension Form B of the month in which it’s paid in full." />
       )}
     </>
