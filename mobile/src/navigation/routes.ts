@@ -54,7 +54,7 @@ export type RootParams = {
 type AllParams = RootParams & TabParams;
 
 export interface ScreenProps<Name extends keyof AllParams> {
-  route: { params: AllParams[Name] };
+  route: undefined extends AllParams[Name] ? { params?: AllParams[Name] } : { params: AllParams[Name] };
 }
 
 declare global {

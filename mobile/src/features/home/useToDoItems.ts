@@ -1,0 +1,145 @@
+import {
+  countDaysOverdue,
+  formatCount,
+  formatPence,
+  getInvoiceBalancePence,
+  getInvoicePracticeName,
+  getReadyToInvoice,
+  listDraftShifts,
+  listOverdueInvoices,
+  listPensionDeadlines,
+  listUnsentInvoices,
+  type AccountData,
+  type Invoice,
+  type IsoDate,
+  type PensionDeadlineTarget,
+} from '@locumfolio/domain';
+import { sumBy } from 'es-toolkit';
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
+import ClockAlert from 'lucide-react-native/icons/clock-alert';
+import FilePlus from 'lucide-react-native/icons/file-plus';
+import Landmark from 'lucide-react-native/icons/landmark';
+import Send from 'lucide-react-native/icons/send';
+import { useAppNavigation, useRecordNavigation } from '../../navigation';
+import { useAccountData, useToday } from '../../store';
+import { useSyncToDoItems } from '../sync/useSyncToDoItems';
+import type { ToDoItem } from './ToDoItem';
+
+/** Beyond this many, invoices of one kind share a single row. */
+const MAX_INVOICE_ROWS = 3;
+
+type Navigation = ReturnType<typeof useRecordNavigation> & Pick<ReturnType<typeof useAppNavigation>, 'navigate'>;
+
+function describeInvoice(data: AccountData, invoice: Invoice): string {
+  return `${getInvoicePracticeName(data.practices, invoice)} · ${formatPence(getInvoiceBalancePence(invoice))}`;
+}
+
+function describeInvoices(invoices: readonly Invoice[]): string {
+  return `${formatPence(sumBy(invoices, getInvoiceBalancePence))} in total`;
+}
+
+function listOverdueItems(data: AccountData, today: IsoDate, { navigate, openInvoice }: Navigation): ToDoItem[] {
+  const invoices = listOverdueInvoices(data.invoices, today);
+  const appearance = { icon: ClockAlert, tone: 'danger' } as const;
+  if (invoices.length > MAX_INVOICE_ROWS) {
+    return [
+      {
+        ...appearance,
+        key: 'overdue',
+        title: `${invoices.length} invoices are overdue`,
+        detail: describeInvoices(invoices),
+        onPress: () => navigate('Debts'),
+      },
+    ];
+  }
+  return invoices.map(invoice => ({
+    ...appearance,
+    key: invoice.id,
+    title: `${invoice.number} is ${formatCount(countDaysOverdue(invoice, today), 'day')} overdue`,
+    detail: describeInvoice(data, invoice),
+    onPress: () => openInvoice(invoice.id),
+  }));
+}
+
+function listUnsentItems(data: AccountData, { openTab, openInvoice }: Navigation): ToDoItem[] {
+  const invoices = listUnsentInvoices(data.invoices);
+  const appearance = { icon: Send, tone: 'info' } as const;
+  if (invoices.length > MAX_INVOICE_ROWS) {
+    return [
+      {
+        ...appearance,
+        key: 'unsent',
+        title: `${invoices.length} invoices to send`,
+        detail: describeInvoices(invoices),
+        onPress: () => openTab({ screen: 'Invoices', params: { filter: 'draft' } }),
+      },
+    ];
+  }
+  return invoices.map(invoice => ({
+    ...appearance,
+    key: invoice.id,
+    title: `Send ${invoice.number}`,
+    detail: describeInvoice(data, invoice),
+    onPress: () => openInvoice(invoice.id),
+  }));
+}
+
+function listWorkItems(data: AccountData, today: IsoDate, { navigate }: Navigation): ToDoItem[] {
+  const { groups, shiftCount, totalPence } = getReadyToInvoice(data, today);
+  const draftCount = listDraftShifts(data.shifts).length;
+  const items: ToDoItem[] = [];
+  if (shiftCount > 0) {
+    items.push({
+      key: 'ready',
+      icon: FilePlus,
+      tone: 'primary',
+      title: `${formatPence(totalPence)} ready to invoice`,
+      detail: `${formatCount(shiftCount, 'shift')} at ${formatCount(groups.length, 'practice')}`,
+      onPress: () => navigate('InvoiceAll'),
+    });
+  }
+  if (draftCount > 0) {
+    items.push({
+      key: 'drafts',
+      icon: CalendarClock,
+      tone: 'neutral',
+      title: `${formatCount(draftCount, 'draft shift')} to confirm`,
+      detail: 'Drafts don’t count towards your totals',
+      onPress: () => navigate('DraftShifts'),
+    });
+  }
+  return items;
+}
+
+function listPensionItems(data: AccountData, today: IsoDate, { navigate, openInvoice }: Navigation): ToDoItem[] {
+  function openTarget(target: PensionDeadlineTarget) {
+    if (target.kind === 'formB') navigate('FormB', { month: target.month });
+    else if (target.kind === 'invoice') openInvoice(target.invoiceId);
+    else navigate('NewInvoice', { practiceId: target.practiceId });
+  }
+
+  return listPensionDeadlines(data, today)
+    .filter(deadline => deadline.needsAttention)
+    .map(({ id, title, detail, date, target }) => ({
+      key: id,
+      icon: Landmark,
+      tone: date < today ? 'danger' : 'warning',
+      title,
+      detail,
+      onPress: () => openTarget(target),
+    }));
+}
+
+/** Lists what needs the user's attention, most urgent kind first. */
+export function useToDoItems(): ToDoItem[] {
+  const data = useAccountData();
+  const today = useToday();
+  const navigation = { ...useAppNavigation(), ...useRecordNavigation() };
+  return [
+    ...useSyncToDoItems(),
+    ...listOverdueItems(data, today, navigation),
+    ...listUnsentItems(data, navigation),
+    ...listWorkItems(data, today, navigation),
+    ...listPensionItems(data, today, navigation),
+  ];
+}
