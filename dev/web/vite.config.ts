@@ -10,7 +10,6 @@ const ports = getPorts(portOffset);
 
 export default defineConfig(({ isPreview }) =>
   mergeConfig(createViteConfig(new URL('main.tsx', import.meta.url)), {
-    cacheDir: fileURLToPath(new URL('../.cache/vite', import.meta.url)),
     define: { PORT_OFFSET: portOffset },
     build: { outDir: fileURLToPath(new URL('../dist/web', import.meta.url)), emptyOutDir: true },
     server: { host: DEV_HOST, port: ports.web, strictPort: true },

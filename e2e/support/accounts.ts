@@ -4,7 +4,7 @@ import { readSignInCode } from '@locumfolio/dev/mail/inboxClient';
 import { writeAccount } from '@locumfolio/dev/seed/writeAccount';
 import type { ChangeSet } from '@locumfolio/domain';
 import { createTestAccount } from '@locumfolio/domain/testing';
-import { expect, type Page } from '@playwright/test';
+import type { Page } from '@playwright/test';
 
 export interface Account {
   userId: string;
@@ -27,9 +27,9 @@ export async function createAccount(records: ChangeSet = {}): Promise<Account> {
 export async function signIn(page: Page, email: string): Promise<void> {
   await page.goto('/');
   await page.getByLabel('E-mail address').fill(email);
-  await page.getByRole('button', { name: /code/i }).click();
-  const codeField = page.getByRole('textbox', { name: /code/i });
-  await expect(codeField).toBeVisible();
+  await page.getByRole('button', { name: 'Send me a code' }).click();
+  const codeField = page.getByLabel('Six-digit code');
+  await codeField.waitFor();
   await codeField.fill(await readSignInCode(email, readPortOffset()));
-  await expect(page.getByRole('heading', { name: /^Good (morning|afternoon|evening)|^Welcome/ })).toBeVisible();
+  await page.getByRole('heading', { name: /^Good (morning|afternoon|evening)|^Welcome/ }).waitFor();
 }
