@@ -35,7 +35,13 @@ export function hasSameEnteredValues(left: SyncedRecord, right: SyncedRecord): b
   return (left.deleted && right.deleted) || hasSameContent(normaliseEnteredValues(left), normaliseEnteredValues(right));
 }
 
-/** False only when `version`, one side of `edit`, certainly holds nothing that the user entered since the base. */
-export function hasUserChanges<Item extends SyncedRecord>(edit: ConcurrentEdit<Item>, version: Item): boolean {
-  return !edit.base || [edit.base, ...edit.sentVersions].some(ancestor => !hasSameEnteredValues(ancestor, version));
+/** False when `version`, one side of `edit`, is a shift that only followed an invoice since the base. */
+export function hasUserChanges<Item extends SyncedRecord>(
+  { base, sentVersions }: ConcurrentEdit<Item>,
+  version: Item,
+): boolean {
+  if (!base || !('invoiceId' in version) || version.deleted) return true;
+  const ancestors = [base, ...sentVersions];
+  const hasFollowedInvoice = ancestors.some(ancestor => !hasSameContent(ancestor, version));
+  return !hasFollowedInvoice || ancestors.some(ancestor => !hasSameEnteredValues(ancestor, version));
 }

@@ -24,7 +24,15 @@ function findChangedSide<Item extends SyncedRecord>(edit: ConcurrentEdit<Item>, 
   return ancestors.some(ancestor => isEqual(ancestor[field], remote[field])) ? local : null;
 }
 
-/** Rule 1 by field: returns the remote version with `fields` merged, and records those that both sides changed. */
+/** After a lost response, a remote value that looks unchanged may be the user's undoing of the change that was sent. */
+function mayRevertSentValue<Item extends SyncedRecord>(
+  { remote, sentVersions }: ConcurrentEdit<Item>,
+  field: keyof Item,
+): boolean {
+  return sentVersions.some(sent => sent.updatedAt < remote.updatedAt && !isEqual(sent[field], remote[field]));
+}
+
+/** Rule 1 by field: returns the remote version with `fields` merged, and records the values that lose. */
 export function mergeFields<Kind extends RecordKind>(
   draft: MergeDraft,
   kind: Kind,
@@ -35,10 +43,20 @@ export function mergeFields<Kind extends RecordKind>(
   const merged = { ...edit.remote };
   for (const field of fields) merged[field] = (findChangedSide(edit, field) ?? latest)[field];
 
-  const lostFields = fields.filter(field => findChangedSide(edit, field) === null);
-  if (lostFields.length > 0) {
-    const losing = attachKind<RecordKind>(kind, latest === edit.local ? edit.remote : edit.local);
-    draft.conflicts.push({ reason: 'editOverwritten', losing, fields: lostFields });
+  const contestedFields = fields.filter(
+    field => findChangedSide(edit, field) === null || mayRevertSentValue(edit, field),
+  );
+  for (const version of [edit.local, edit.remote]) {
+    const lostFields = contestedFields.filter(
+      field =>
+        !isEqual(version[field], merged[field]) && (version === edit.remote || findChangedSide(edit, field) === null),
+    );
+    if (lostFields.length === 0) continue;
+    draft.conflicts.push({
+      reason: 'editOverwritten',
+      losing: attachKind<RecordKind>(kind, version),
+      fields: lostFields,
+    });
   }
   return merged;
 }

@@ -37,10 +37,13 @@ function createDuplicateTest(draft: MergeDraft): (payment: Payment) => boolean {
     .flatMap(invoice =>
       differenceBy(listSynced(invoice), draft.getEntry('invoices', invoice.id)?.base?.payments ?? [], getId),
     );
-  const arrivedHashes = new Set(arrivedPayments.map(payment => payment.importHash));
-  // One credit can pay several invoices, so a known payment that merely moved is not a second record of its credit.
-  return ({ id, importHash }) =>
-    idsOnLiveInvoices.has(id) || (importHash !== null && !knownIds.has(id) && arrivedHashes.has(importHash));
+  // One credit can pay several invoices, so two payments that were both known are parts of one record of it.
+  const isSameCredit = (left: Payment, right: Payment) =>
+    left.importHash !== null &&
+    left.importHash === right.importHash &&
+    !(knownIds.has(left.id) && knownIds.has(right.id));
+  return payment =>
+    idsOnLiveInvoices.has(payment.id) || arrivedPayments.some(arrived => isSameCredit(payment, arrived));
 }
 
 /**
