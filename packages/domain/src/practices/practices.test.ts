@@ -5,12 +5,14 @@ import {
   createTestAccount,
   createTestContext,
   createTestInvoice,
+  createTestPayment,
   createTestPractice,
   createTestShift,
   TEST_PRACTICE_ID,
   TEST_TODAY,
 } from '../testing';
 import { archivePractice, deletePractice, restorePractice, savePractice, undoDeletePractice } from './practiceActions';
+import { getPracticeBalance } from './practiceBalance';
 import { createPracticeFormValues, practiceFormSchema } from './practiceForm';
 import { formatPracticeSummary, listActivePractices } from './practiceLists';
 import { calculatePracticeStatistics } from './practiceStatistics';
@@ -128,5 +130,24 @@ describe('calculatePracticeStatistics', () => {
       createTestInvoice({ status: 'paid', sentDate: '2027-01-04', paidDate }),
     );
     expect(calculateStatistics({ invoices }).usualDaysToPay).toBe(10);
+  });
+});
+
+describe('getPracticeBalance', () => {
+  it('totals the balances of only the sent invoices of the practice', () => {
+    const { invoices } = createTestAccount({
+      invoices: [
+        createTestInvoice({ payments: [createTestPayment({ amountPence: 15_000 })] }),
+        createTestInvoice({ dueDate: '2027-01-09' }),
+        createTestInvoice({ status: 'draft', sentDate: null }),
+        createTestInvoice({ status: 'void' }),
+        createTestInvoice({ practiceId: 'ossery' }),
+      ],
+    });
+    expect(getPracticeBalance(invoices, practiceId, TEST_TODAY)).toEqual({
+      owedPence: 65_000,
+      invoiceCount: 2,
+      overdueCount: 1,
+    });
   });
 });

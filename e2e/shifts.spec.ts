@@ -1,0 +1,60 @@
+import { addDays } from '@locumfolio/domain';
+import { createTestPractice, createTestShift, TEST_TODAY } from '@locumfolio/domain/testing';
+import { downloadFile, expect, expectAccessible, test } from './support';
+
+const practices = Array.from({ length: 8 }, (_, index) =>
+  createTestPractice({ id: `practice-${index + 1}`, name: `Surgery ${index + 1}`, colorIndex: index }),
+);
+
+test('saves a usual shift in three taps from Home, with eight practices', async ({ page, openAccount }) => {
+  const usualShift = createTestShift({ practiceId: 'practice-8', end: '13:30', breakMinutes: 30, claimMileage: true });
+  await openAccount({ practices, shifts: [usualShift] });
+
+  await page.getByRole('button', { name: 'Add shift' }).click();
+  const lastPractice = page.getByRole('button', { name: /^Surgery 8/ });
+  await expect(lastPractice).toBeInViewport();
+  await lastPractice.click();
+  await page.getByRole('button', { name: 'Save shift' }).click();
+
+  await expect(page.getByText('Shift saved for Sun 10 Jan')).toBeVisible();
+  await page.goto('/shifts');
+  await expect(
+    page.getByRole('button', { name: 'Sun 10 Jan, Surgery 8, 09:00–13:30 · 4 h, £409.00, Logged' }),
+  ).toBeVisible();
+});
+
+test('adds a practice from the shift editor without losing the form @wide', async ({ page, openAccount }) => {
+  await openAccount();
+  await page.getByRole('button', { name: 'Add shift' }).click();
+  await page.getByLabel('End time').fill('11:00');
+  await page.getByLabel('Notes').fill('Room 4');
+  await expectAccessible(page);
+
+  await page.getByRole('button', { name: 'Practice, Fernhollow Surgery' }).click();
+  await page.getByRole('button', { name: 'Add a practice' }).click();
+  await page.getByLabel('Name', { exact: true }).fill('Tarnwick Medical');
+  await page.getByLabel('Hourly rate').fill('85');
+  await page.getByRole('button', { name: 'Save practice' }).click();
+
+  await expect(page.getByRole('button', { name: 'Practice, Tarnwick Medical' })).toBeVisible();
+  await expect(page.getByText('Pay £170.00')).toBeVisible();
+  await expect(page.getByLabel('Notes')).toHaveValue('Room 4');
+});
+
+test('opens a long diary near today @wide', async ({ page, openAccount }) => {
+  const shifts = Array.from({ length: 120 }, (_, index) => createTestShift({ date: addDays(TEST_TODAY, index - 40) }));
+  await openAccount({ shifts });
+  await page.goto('/shifts');
+  await expect(page.getByRole('button', { name: /^Mon 11 Jan,/ })).toBeInViewport();
+  await expect(page.getByRole('button', { name: /^Sat 9 Jan,/ })).toBeInViewport();
+  await expectAccessible(page);
+});
+
+test('downloads the diary as a calendar file', async ({ page, openAccount }) => {
+  await openAccount({ shifts: [createTestShift()] });
+  await page.goto('/shifts');
+  await page.getByRole('button', { name: 'More' }).click();
+  const file = await downloadFile(page.getByRole('button', { name: /Export diary/ }));
+  expect(file.name).toBe('Locumfolio diary.ics');
+  expect(file.bytes.toString()).toContain('DTSTART:20270104T090000Z');
+});
