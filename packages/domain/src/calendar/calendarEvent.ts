@@ -10,8 +10,9 @@ export interface CalendarEvent {
   title: string;
   location: string;
   date: IsoDate;
-  /** Null for an all-day event, as is `endTime`. */
+  /** Null for an all-day event. */
   startTime: WallTime | null;
+  /** Also null for an event that lasts over a day. */
   endTime: WallTime | null;
   isAllDay: boolean;
 }

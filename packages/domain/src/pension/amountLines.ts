@@ -3,6 +3,7 @@ import { getAmountToPayPence, type FormB, type FormBTotals } from './formB';
 /** One line of a calculation, as both a screen and a PDF show it. A deduction is negative. */
 export interface AmountLine {
   label: string;
+  detail?: string;
   amountPence: number;
   isTotal?: boolean;
 }

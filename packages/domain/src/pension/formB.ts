@@ -1,5 +1,5 @@
 import { groupBy, sumBy } from 'es-toolkit';
-import { formatDate, formatMonth, type IsoDate, type IsoMonth } from '../core/dates';
+import { formatMonth, type IsoDate, type IsoMonth } from '../core/dates';
 import { memoizeByReference } from '../core/memoizeByReference';
 import { calculatePercentagePence } from '../core/money';
 import { compareStrings } from '../core/text';
@@ -9,7 +9,7 @@ import type { FormBRow } from '../records/pensionSubmission';
 import type { Profile } from '../records/profile';
 import { getFormA } from './formA';
 import { isPartPaid, listPendingRows } from './pendingRows';
-import { getFormBDueDate, getPensionYear } from './pensionDates';
+import { getFormBDueDate, getOldestPensionableDate, getPensionYear } from './pensionDates';
 
 interface FormBContent {
   month: IsoMonth;
@@ -124,10 +124,9 @@ export function listPartPaidPensionInvoices(data: AccountData): Invoice[] {
   return [...data.invoices.values()].filter(invoice => isPartPaid(invoice) && getFormA(data, invoice));
 }
 
-/** Formats as `4 Jan 2027` or `4 Jan to 8 Jan 2027`. */
-export function formatDatesWorked({ firstDateWorked, lastDateWorked }: FormBRow): string {
-  const lastDateText = formatDate(lastDateWorked);
-  return firstDateWorked === lastDateWorked
-    ? lastDateText
-    : `${formatDate(firstDateWorked, 'dayMonth')} to ${lastDateText}`;
+/** Returns the rows of an open form that can no longer be submitted within ten weeks of their first day worked. */
+export function listLateRows(formB: FormB, today: IsoDate): FormBRow[] {
+  if (formB.status !== 'open') return [];
+  const oldestPensionableDate = getOldestPensionableDate(today);
+  return formB.rows.filter(row => row.pensionablePayPence > 0 && row.firstDateWorked < oldestPensionableDate);
 }

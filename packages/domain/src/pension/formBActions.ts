@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import { acceptChanges, createRecordFields, rejectAction, rejectInput, type Action } from '../actions/action';
 import { formatMonth, type IsoDate, type IsoMonth } from '../core/dates';
-import { createOptionalInput, createTextInput, penceInput } from '../core/inputFields';
+import { createOptionalInput, createTextInput, dateInput, penceInput } from '../core/inputFields';
 import { TEXT_LIMITS } from '../records/fields';
 import { findFormB } from './formB';
 import { getCurrentInvoiceId, indexSubmittedRows } from './pendingRows';
@@ -12,6 +12,8 @@ export const formBDetailsSchema = z.object({
   additionalContributionsPence: createOptionalInput(penceInput).transform(amountPence => amountPence ?? 0),
   paymentReference: createTextInput(TEXT_LIMITS.reference).min(1, 'Enter the reference for your payment'),
 });
+
+export const formBPaymentSchema = z.object({ paidDate: dateInput });
 
 export type FormBDetails = z.output<typeof formBDetailsSchema>;
 

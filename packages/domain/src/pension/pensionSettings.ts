@@ -18,9 +18,19 @@ export const pensionSettingsSchema = z.object({
     .transform(text => text.replace(/^\s*SD|[\s/-]/gi, ''))
     .pipe(z.string().regex(/^(\d{8})?$/, 'Enter all 8 digits of your membership number')),
   pensionTierPercent: z.literal(PENSION_TIER_PERCENTS),
+  /** Only the practices that the user toggled, so the form cannot revert a practice edited elsewhere. */
+  pensionableByPracticeId: z.record(z.string(), z.boolean()),
 });
 
 export type PensionSettings = z.output<typeof pensionSettingsSchema>;
 
-export const savePensionSettings: Action<Partial<PensionSettings>> = (data, settings) =>
-  acceptChanges({ profile: { ...data.profile, ...settings } });
+export const savePensionSettings: Action<Partial<PensionSettings>> = (
+  data,
+  { pensionableByPracticeId = {}, ...settings },
+) => {
+  const practices = Object.entries(pensionableByPracticeId).flatMap(([practiceId, pensionable]) => {
+    const practice = data.practices.get(practiceId);
+    return practice && practice.pensionable !== pensionable ? { ...practice, pensionable } : [];
+  });
+  return acceptChanges({ profile: { ...data.profile, ...settings }, practices });
+};

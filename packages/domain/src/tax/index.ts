@@ -7,3 +7,4 @@ export * from './taxBoxes';
 export * from './taxInputs';
 export * from './taxRates';
 export * from './taxYearSummary';
+export * from './travelLines';

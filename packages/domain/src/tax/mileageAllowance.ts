@@ -31,8 +31,3 @@ export function listTaxMileageShifts(data: AccountData, taxYear: number, today: 
 export function sumShiftMiles(shifts: readonly Shift[]): number {
   return sumBy(shifts, shift => convertToHundredths(shift.roundTripMiles)) / 100;
 }
-
-export function describeMileageRates(taxYear: number): string {
-  const { thresholdMiles, higherRatePence, lowerRatePence } = getMileageTable(taxYear);
-  return `${higherRatePence}p a mile for the first ${thresholdMiles.toLocaleString('en-GB')}, then ${lowerRatePence}p`;
-}

@@ -2,7 +2,7 @@
 import type { IsoDate, IsoMonth } from '../core/dates';
 import { createInvoice, markInvoicePaid } from '../invoices';
 import { setFormBPaidDate, submitFormB } from '../pension';
-import { applyChanges, type AccountData, type Invoice, type Profile, type Shift } from '../records';
+import { applyChanges, type AccountData, type ChangeSet, type Invoice, type Profile, type Shift } from '../records';
 import {
   applyAction,
   createTestAccount,
@@ -50,4 +50,15 @@ export function submitTestFormB(account: AccountData, month: IsoMonth, paidDate:
     paymentReference: 'REF',
   });
   return applyAction(setFormBPaidDate, data, { month, paidDate }, LATE_CONTEXT).data;
+}
+
+/** Returns the records of `data` in the form that the screen and browser tests load an account from. */
+export function listAccountRecords(data: AccountData): ChangeSet {
+  return {
+    profile: data.profile,
+    practices: [...data.practices.values()],
+    shifts: [...data.shifts.values()],
+    invoices: [...data.invoices.values()],
+    pensionSubmissions: [...data.pensionSubmissions.values()],
+  };
 }

@@ -1,6 +1,6 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { parseCalendar, parseCalendarWithLocations } from './parseCalendar';
+import { parseCalendar, parseCalendarForImport } from './parseCalendar';
 
 // The fixtures are invented, and every expected result is model-labelled.
 const FIXTURE_DIRECTORY = join(__dirname, 'fixtures');
@@ -34,7 +34,7 @@ describe('sample files', () => {
   });
 
   it('gives the location separately', () => {
-    const [event] = parseCalendarWithLocations(readFixture('google.ics'), RANGE);
+    const [event] = parseCalendarForImport(readFixture('google.ics'), RANGE);
     expect(event?.location).toBe('Fernhollow Surgery, 1 Sample Street, Leeds');
   });
 
@@ -201,6 +201,11 @@ describe('file structure', () => {
     expect(listDates(createEvent('SEQUENCE:1', 'DTSTART:20261007T090000'), createEvent(...MORNING))).toEqual([
       '2026-10-07',
     ]);
+  });
+
+  it('leaves the end of a weekend on call for the user to enter', () => {
+    const bytes = Buffer.from(createCalendar(createEvent('DTSTART:20261009T180000', 'DTEND:20261012T080000')));
+    expect(parseCalendarForImport(bytes, RANGE)).toMatchObject([{ startTime: '18:00', endTime: null }]);
   });
 
   it('reads an Outlook all-day event that is written with midnight times', () => {

@@ -30,19 +30,24 @@ export function checkCalendarSize(byteCount: number): void {
   }
 }
 
-function convertOccurrence({ entry, start, duration }: Occurrence): CalendarEvent {
+interface FileEvent extends CalendarEvent {
+  lastsOverADay: boolean;
+}
+
+function convertOccurrence({ entry, start, duration }: Occurrence): FileEvent {
   const { title, location, isAllDay } = entry;
   const uid = entry.uid.slice(-MAX_UID_LENGTH);
+  const lastsOverADay = duration.wallMs + duration.elapsedMs > DAY_MS;
   if (isAllDay) {
     const date = getCalendarDate(start);
-    return { id: `${uid}@${date}`, title, location, date, startTime: null, endTime: null, isAllDay };
+    return { id: `${uid}@${date}`, title, location, date, startTime: null, endTime: null, isAllDay, lastsOverADay };
   }
   const { date, time: startTime } = convertToUkTime(getTimestamp(start));
   const { time: endTime } = convertToUkTime(start.zone(start.wallMs + duration.wallMs) + duration.elapsedMs);
-  return { id: `${uid}@${date}T${startTime}`, title, location, date, startTime, endTime, isAllDay };
+  return { id: `${uid}@${date}T${startTime}`, title, location, date, startTime, endTime, isAllDay, lastsOverADay };
 }
 
-function listEvents(text: string, { rangeStart, rangeEnd }: CalendarRange): CalendarEvent[] {
+function listEvents(text: string, { rangeStart, rangeEnd }: CalendarRange): FileEvent[] {
   // The window compares clock readings in each event's own zone, which are within a day of UK time.
   const window = { startMs: Date.parse(rangeStart) - DAY_MS, endMs: Date.parse(rangeEnd) + 2 * DAY_MS };
   const events = listOccurrences(readEntries(text), window)
@@ -51,8 +56,7 @@ function listEvents(text: string, { rangeStart, rangeEnd }: CalendarRange): Cale
   return uniqBy(events, event => event.id).sort(compareCalendarEvents);
 }
 
-/** As `parseCalendar`, with each event's location. */
-export function parseCalendarWithLocations(bytes: Uint8Array, range: CalendarRange): CalendarEvent[] {
+function parseFile(bytes: Uint8Array, range: CalendarRange): FileEvent[] {
   checkCalendarSize(bytes.length);
   const text = legacyHookDecode(bytes);
   if (!/^\s*BEGIN:VCALENDAR/i.test(text)) {
@@ -74,5 +78,15 @@ export function parseCalendarWithLocations(bytes: Uint8Array, range: CalendarRan
 
 /** Lists an iCalendar file's occurrences in UK wall time, by date, start and title. Throws `CalendarFileError`. */
 export function parseCalendar(bytes: Uint8Array, range: CalendarRange): Omit<CalendarEvent, 'location'>[] {
-  return parseCalendarWithLocations(bytes, range).map(({ location, ...event }) => event);
+  return parseFile(bytes, range).map(({ location, lastsOverADay, ...event }) => event);
+}
+
+/**
+ * As `parseCalendar`, with each event's location. An event that lasts over a day has no `endTime`, because a shift
+ * with its two times would be days too short.
+ */
+export function parseCalendarForImport(bytes: Uint8Array, range: CalendarRange): CalendarEvent[] {
+  return parseFile(bytes, range).map(({ lastsOverADay, ...event }) =>
+    lastsOverADay ? { ...event, endTime: null } : event,
+  );
 }

@@ -1,7 +1,5 @@
 import {
   calculateTaxYearSummary,
-  describeMileageRates,
-  formatCount,
   formatDate,
   formatPence,
   formatTaxYear,
@@ -10,6 +8,7 @@ import {
   listEstimateWorking,
   listOptionalLine,
   listPensionPaidLines,
+  listTravelLines,
   TAX_BOXES,
   TAX_FIELDS,
   type AccountData,
@@ -38,19 +37,11 @@ function createBoxesBlock(summary: TaxYearSummary): DocumentBlock {
 }
 
 function createTravelBlock(summary: TaxYearSummary): DocumentBlock {
-  const milesText = formatCount(summary.businessMiles, 'mile');
   return {
     kind: 'fields',
     heading: 'Car and travel',
     rows: convertAmountLines([
-      {
-        label: `Mileage allowance on ${milesText}\n${describeMileageRates(summary.taxYear)}`,
-        amountPence: summary.mileageAllowancePence,
-      },
-      {
-        label: 'Travel expenses counted',
-        amountPence: summary.penceByField.carVanTravelExpenses - summary.mileageAllowancePence,
-      },
+      ...listTravelLines(summary),
       ...listOptionalLine('Not counted: fuel and running costs', summary.excludedCarCostsPence),
       ...listOptionalLine('Not counted: travel with no type', summary.excludedUnclassifiedTravelPence),
     ]),

@@ -13,5 +13,9 @@ export function createIssuerGroup({
 }
 
 export function convertAmountLines(lines: readonly AmountLine[]): LabelledValue[] {
-  return lines.map(line => ({ label: line.label, value: formatPence(line.amountPence), isEmphasized: line.isTotal }));
+  return lines.map(line => ({
+    label: line.detail ? `${line.label}, ${line.detail}` : line.label,
+    value: formatPence(line.amountPence),
+    isEmphasized: line.isTotal,
+  }));
 }
