@@ -31,7 +31,13 @@ const REPEAT_OPTIONS: Option<ShiftRepeat['kind']>[] = [
   { value: 'dates', label: 'On dates I pick' },
 ];
 
-export function ScheduleFields({ form, values, selectDate, selectPreset }: ShiftFormState) {
+export function ScheduleFields({
+  form,
+  values,
+  selectDate,
+  selectPreset,
+  canRepeat = true,
+}: ShiftFormState & { canRepeat?: boolean }) {
   const data = useAccountData();
   const date = useFormField(form, 'date');
   const start = useFormField(form, 'start');
@@ -66,14 +72,16 @@ export function ScheduleFields({ form, values, selectDate, selectPreset }: Shift
           <TimeInput label="End time" value={end.value} onChange={end.onChange} />
         </FieldRow>
         <FormTextField form={form} name="breakMinutes" label="Break" layout="row" suffix="min" inputMode="numeric" />
-        <SelectRow
-          label="Repeat"
-          hint={repeatCount > 0 ? formatCount(repeatCount, 'more shift') : undefined}
-          error={repeatError}
-          options={REPEAT_OPTIONS}
-          value={repeat.kind}
-          onChange={kind => kind !== repeat.kind && setRepeat(createDefaultRepeat(kind, date.value))}
-        />
+        {canRepeat && (
+          <SelectRow
+            label="Repeat"
+            hint={repeatCount > 0 ? formatCount(repeatCount, 'more shift') : undefined}
+            error={repeatError}
+            options={REPEAT_OPTIONS}
+            value={repeat.kind}
+            onChange={kind => kind !== repeat.kind && setRepeat(createDefaultRepeat(kind, date.value))}
+          />
+        )}
         {'untilDate' in repeat && (
           <DateRow label="Until" value={repeat.untilDate} onChange={untilDate => setRepeat({ ...repeat, untilDate })} />
         )}

@@ -9,8 +9,14 @@ function formatBreakdown({ payPence, mileagePence, extrasPence }: ShiftPreview):
   return parts.join(' · ');
 }
 
+interface Props {
+  values: ShiftFormValues;
+  onSave: () => Promise<void>;
+  saveLabel?: string;
+}
+
 /** The live preview beside the Save button. */
-export function ShiftFormFooter({ values, onSave }: { values: ShiftFormValues; onSave: () => Promise<void> }) {
+export function ShiftFormFooter({ values, onSave, saveLabel = 'Save shift' }: Props) {
   const preview = previewShift(values);
   const incompleteMessage =
     values.ratePence.trim() === '' ? 'Enter a rate to see the pay' : 'Check the times and amounts';
@@ -22,7 +28,7 @@ export function ShiftFormFooter({ values, onSave }: { values: ShiftFormValues; o
           {preview ? formatBreakdown(preview) : incompleteMessage}
         </Text>
       </Stack>
-      <Button label="Save shift" onPress={onSave} style={styles.button} />
+      <Button label={saveLabel} onPress={onSave} style={styles.button} />
     </Row>
   );
 }
