@@ -3,3 +3,4 @@ export * from './accessibility';
 export * from './accounts';
 export * from './downloads';
 export * from './test';
+export * from './waitForServiceWorker';
