@@ -1,5 +1,6 @@
 import {
   createInvoice,
+  formatAddressLine,
   formatCount,
   getBillingAddress,
   isShiftReadyToInvoice,
@@ -58,7 +59,7 @@ export function NewInvoiceForm({ practice, onChangePractice }: Props) {
             <ListRow
               leading={<PracticeAvatar name={practice.name} colorIndex={practice.colorIndex} />}
               title={practice.name}
-              subtitle={getBillingAddress(practice).replace(/,?\s*\n\s*/g, ', ')}
+              subtitle={formatAddressLine(getBillingAddress(practice))}
               onPress={onChangePractice}
             />
           </RowGroup>

@@ -10,12 +10,10 @@ interface Options<Input> {
   action: Action<Input, Invoice>;
   input: Input;
   isDirty: boolean;
-  /** Set while the caller shows a step of its own, which the system's Back then closes. */
-  closeStep?: () => void;
 }
 
 /** The steps that New invoice and Reissue share: check the input, preview the PDF, save, open the invoice. */
-export function useInvoiceFlow<Input>({ action, input, isDirty, closeStep }: Options<Input>) {
+export function useInvoiceFlow<Input>({ action, input, isDirty }: Options<Input>) {
   const navigation = useNavigation();
   const { openInvoice } = useRecordNavigation();
   const dispatch = useDispatch();
@@ -25,11 +23,11 @@ export function useInvoiceFlow<Input>({ action, input, isDirty, closeStep }: Opt
   const isSavedRef = useRef(false);
 
   const closePreview = () => setPreview(null);
-  const goToPreviousStep = preview ? closePreview : closeStep;
-  const leaveScreen = useDiscardGuard(isDirty && !goToPreviousStep);
-  usePreventRemove(goToPreviousStep !== undefined, ({ data }) => {
+  const leaveScreen = useDiscardGuard(isDirty && preview === null);
+  // The system's Back returns from the preview to the form.
+  usePreventRemove(preview !== null, ({ data }) => {
     if (isSavedRef.current) navigation.dispatch(data.action);
-    else goToPreviousStep?.();
+    else closePreview();
   });
 
   function openPreview() {
