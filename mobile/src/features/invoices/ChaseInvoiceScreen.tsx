@@ -1,4 +1,10 @@
-import { formatDate, recordInvoiceChase, reminderFormSchema, type Invoice } from '@locumfolio/domain';
+import {
+  formatDate,
+  getInvoicePracticeName,
+  recordInvoiceChase,
+  reminderFormSchema,
+  type Invoice,
+} from '@locumfolio/domain';
 import { createReminderMessage } from '@locumfolio/formats';
 import BellOff from 'lucide-react-native/icons/bell-off';
 import Send from 'lucide-react-native/icons/send';
@@ -10,9 +16,9 @@ import {
   EmptyState,
   FieldRow,
   FormTextField,
+  ListRow,
   NotFoundPage,
   Page,
-  PickerRow,
   RowGroup,
   Text,
   useFeedback,
@@ -27,6 +33,7 @@ function ReminderForm({ invoice }: { invoice: Invoice }) {
   const dispatch = useDispatch();
   const { showToast } = useFeedback();
   const { recipient, emailInvoice } = useInvoiceSharing(invoice);
+  const practiceName = useRecords(data => getInvoicePracticeName(data.practices, invoice));
   const form = useSchemaForm(reminderFormSchema, createReminderMessage(invoice, useToday()));
   const leaveScreen = useDiscardGuard(form.formState.isDirty);
 
@@ -49,9 +56,9 @@ function ReminderForm({ invoice }: { invoice: Invoice }) {
       footer={<Button label="Send reminder" icon={Send} onPress={handleSend} />}
     >
       <RowGroup>
-        <PickerRow
-          label="To"
-          valueText={recipient ?? 'Add an e-mail address'}
+        <ListRow
+          title={`To ${practiceName}`}
+          subtitle={recipient ?? 'Add its e-mail address'}
           onPress={() => navigation.navigate('PracticeEditor', { practiceId: invoice.practiceId })}
         />
         <FieldRow label="Last chased">
@@ -91,4 +98,4 @@ export function ChaseInvoiceScreen({ route }: ScreenProps<'ChaseInvoice'>) {
   );
 }
 
-const styles = StyleSheet.create({ message: { minHeight: 360 } });
+const styles = StyleSheet.create({ message: { minHeight: 410 } });

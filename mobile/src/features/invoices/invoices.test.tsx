@@ -281,6 +281,11 @@ describe('the invoice detail', () => {
     expect(listInvoicesByNumber(app)).toMatchObject([{ status: 'void' }, { status: 'paid' }]);
   });
 
+  it('lists each shift as text beside the PDF', async () => {
+    await renderApp({ records: createInvoiceRecords('sent'), path: INVOICE_PATH });
+    expect(await screen.findAllByText('09:00–13:00, 4 h at £100.00')).toHaveLength(2);
+  });
+
   it('explains an unknown invoice', async () => {
     await renderApp({ path: INVOICE_PATH });
     expect(await screen.findByText('Invoice not found')).toBeOnTheScreen();

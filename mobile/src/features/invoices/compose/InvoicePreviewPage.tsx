@@ -2,6 +2,7 @@ import { formatDate, type Invoice } from '@locumfolio/domain';
 import { createInvoiceHtml } from '@locumfolio/formats';
 import { useMemo, type ReactNode } from 'react';
 import { Page, PdfPreview, usePdf } from '../../../ui';
+import { InvoiceBreakdown } from '../InvoiceBreakdown';
 import { TotalFooter } from './TotalFooter';
 
 interface Props {
@@ -24,6 +25,7 @@ export function InvoicePreviewPage({ invoice, saveLabel, onSave, onBack, childre
     >
       {children}
       <PdfPreview {...pdf} label={`Invoice ${invoice.number}`} />
+      <InvoiceBreakdown invoice={invoice} />
     </Page>
   );
 }

@@ -2,7 +2,9 @@ import { convertShiftToFormValues, type Shift, type ShiftCorrection } from '@loc
 import { usePreventRemove } from '@react-navigation/native';
 import { useAccountData } from '../../../store';
 import { Page, useFeedback } from '../../../ui';
-import { ShiftFields } from '../../shifts/editor/ShiftFields';
+import { ClockChangeQuestion } from '../../shifts/editor/ClockChangeQuestion';
+import { PayFields } from '../../shifts/editor/PayFields';
+import { ScheduleFields } from '../../shifts/editor/ScheduleFields';
 import { ShiftFormFooter } from '../../shifts/editor/ShiftFormFooter';
 import { useShiftForm } from '../../shifts/editor/useShiftForm';
 
@@ -36,9 +38,11 @@ export function ShiftCorrectionPage({ shift, onCorrect, onClose }: Props) {
     <Page
       title="Correct shift"
       onBack={confirmClose}
-      footer={<ShiftFormFooter values={state.values} onSave={handleDone} />}
+      footer={<ShiftFormFooter values={state.values} saveLabel="Use these details" onSave={handleDone} />}
     >
-      <ShiftFields {...state} shiftId={shift.id} />
+      <ScheduleFields {...state} canRepeat={false} />
+      <ClockChangeQuestion {...state} />
+      <PayFields {...state} shiftId={shift.id} />
     </Page>
   );
 }

@@ -1,5 +1,6 @@
 import { StyleSheet } from 'react-native';
 import { Button, PdfPreview, Row, Text } from '../../../ui';
+import { InvoiceBreakdown } from '../InvoiceBreakdown';
 import { DueDateSheet } from './DueDateSheet';
 import { InvoiceNotices } from './InvoiceNotices';
 import { InvoicePayments } from './InvoicePayments';
@@ -34,6 +35,7 @@ export function InvoiceBody({ invoice, commands }: InvoiceCommandProps) {
           Your pension Form A worksheet goes with this invoice as a second PDF.
         </Text>
       )}
+      <InvoiceBreakdown invoice={invoice} />
       {activeSheet === 'markPaid' && (
         <MarkPaidSheet invoice={invoice} onClose={closeSheet} onPartPayment={commands.openPaymentForm} />
       )}

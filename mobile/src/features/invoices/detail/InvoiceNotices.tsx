@@ -7,9 +7,10 @@ import {
   isInvoiceOverdue,
   listPartPaidPensionInvoices,
 } from '@locumfolio/domain';
+import BellRing from 'lucide-react-native/icons/bell-ring';
 import { useRecordNavigation } from '../../../navigation';
 import { useRecords, useToday } from '../../../store';
-import { Button, Notice } from '../../../ui';
+import { Button, IconTile, ListRow, Notice, RowGroup } from '../../../ui';
 import type { InvoiceCommandProps } from './useInvoiceCommands';
 
 /** Explains whatever is unusual about an invoice, each with its next step. */
@@ -22,15 +23,18 @@ export function InvoiceNotices({ invoice, commands }: InvoiceCommandProps) {
   const replacedInvoice = findReplacedInvoice(invoices, invoice);
   const overpaidPence = getInvoiceOverpaidPence(invoice);
   const { lastChasedDate } = invoice;
-  const chaseText = lastChasedDate
-    ? `You last chased it on ${formatDate(lastChasedDate)}.`
-    : 'You haven’t chased it yet.';
+  const chaseText = lastChasedDate ? `Last chased on ${formatDate(lastChasedDate)}` : 'Not chased yet';
   return (
     <>
       {isInvoiceOverdue(invoice, today) && (
-        <Notice tone="danger" title="This invoice is overdue" message={chaseText}>
-          <Button label="Send a reminder" variant="danger" size="small" onPress={commands.openChase} />
-        </Notice>
+        <RowGroup>
+          <ListRow
+            leading={<IconTile icon={BellRing} tone="danger" />}
+            title="Send a reminder"
+            subtitle={chaseText}
+            onPress={commands.openChase}
+          />
+        </RowGroup>
       )}
       {invoice.status === 'void' && latestReissue === invoice && (
         <Notice title="This invoice is void" message="It keeps its number, and nothing is owed on it." />
