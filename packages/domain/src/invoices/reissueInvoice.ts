@@ -11,7 +11,8 @@ import { listInvoicePayments } from './receivedPayments';
 import { createVoidChanges } from './voidInvoice';
 
 /** New values for a worked shift, or the new fee of a cancelled one. */
-export type ShiftCorrection = (ShiftInput & { shiftId: string }) | { shiftId: string; feePence: number };
+export type ShiftCorrection =
+  (Omit<ShiftInput, 'repeat'> & { shiftId: string }) | { shiftId: string; feePence: number };
 
 export interface ReissueInput extends InvoiceRequest {
   invoiceId: string;
@@ -42,7 +43,9 @@ export const prepareReissue: Action<Omit<ReissueInput, keyof InvoiceRequest>, Ac
   let nextData = applyChanges(data, createVoidChanges(data, invoice));
   for (const correction of input.corrections ?? []) {
     const result: ActionResult<Shift[] | void> =
-      'feePence' in correction ? cancelShift(nextData, correction, context) : saveShift(nextData, correction, context);
+      'feePence' in correction
+        ? cancelShift(nextData, correction, context)
+        : saveShift(nextData, { ...correction, repeat: { kind: 'never' } }, context);
     if (!result.ok) return result;
     nextData = applyChanges(nextData, result.changes);
   }
