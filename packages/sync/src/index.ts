@@ -6,3 +6,4 @@ export type * from './engineTypes';
 export * from './local/localStore';
 export * from './remoteStore';
 export { attachKind, RECORD_KINDS, type KindedRecord, type SyncedRecord } from './syncedRecords';
+export { calculateRetryDelayMs } from './SyncScheduler';

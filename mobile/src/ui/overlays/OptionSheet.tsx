@@ -18,12 +18,14 @@ interface Props<Value> {
   value?: Value;
   onChange: (value: Value) => void;
   onClose: () => void;
+  /** Shown above the options. */
+  header?: ReactNode;
   /** Shown below the options. */
   children?: ReactNode;
 }
 
 /** Picks one value, then closes. */
-export function OptionSheet<Value>({ title, options, value, onChange, onClose, children }: Props<Value>) {
+export function OptionSheet<Value>({ title, options, value, onChange, onClose, header, children }: Props<Value>) {
   function selectOption(option: Option<Value>) {
     onClose();
     onChange(option.value);
@@ -31,6 +33,7 @@ export function OptionSheet<Value>({ title, options, value, onChange, onClose, c
 
   return (
     <Sheet title={title} onClose={onClose}>
+      {header}
       {options.length > 0 && (
         <RowGroup>
           {options.map(option => (

@@ -108,12 +108,12 @@ it('lists the largest category first', () => {
 
 describe('periods', () => {
   it('steps back across the end of a year', () => {
-    const period = stepPeriod({ kind: 'month', date: TEST_TODAY }, 'previous', TEST_TODAY);
+    const period = stepPeriod({ kind: 'month', date: TEST_TODAY }, -1, TEST_TODAY);
     expect(getPeriodRange(period)).toEqual({ start: '2026-12-01', end: '2026-12-31' });
   });
 
   it('returns to today on stepping into the current tax year', () => {
-    expect(stepPeriod({ kind: 'taxYear', date: '2025-06-01' }, 'next', TEST_TODAY).date).toBe(TEST_TODAY);
+    expect(stepPeriod({ kind: 'taxYear', date: '2025-06-01' }, 1, TEST_TODAY).date).toBe(TEST_TODAY);
   });
 
   it('charts a month with the five before it', () => {

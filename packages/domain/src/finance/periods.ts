@@ -30,9 +30,9 @@ export function formatPeriod({ kind, date }: Period): string {
 }
 
 /** Returns the adjacent period. It is anchored on `today` where possible, so a change of kind shows the current one. */
-export function stepPeriod(period: Period, direction: 'previous' | 'next', today: IsoDate): Period {
+export function stepPeriod(period: Period, offset: 1 | -1, today: IsoDate): Period {
   const { start, end } = getPeriodRange(period);
-  const adjacentPeriod = { ...period, date: direction === 'next' ? addDays(end, 1) : addDays(start, -1) };
+  const adjacentPeriod = { ...period, date: addDays(offset === 1 ? end : start, offset) };
   return isDateInRange(today, getPeriodRange(adjacentPeriod)) ? { ...period, date: today } : adjacentPeriod;
 }
 

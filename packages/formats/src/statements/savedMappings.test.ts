@@ -1,9 +1,10 @@
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
 import { inferColumnMapping } from './inferColumnMapping';
+import { reverseDirections } from './mappingAnswers';
 import { parseStatement } from './parseStatement';
 import { readStatementTable } from './readStatementTable';
-import { applySavedMapping, getLayoutKey, reverseDirections } from './savedMappings';
+import { applySavedMapping, getLayoutKey } from './savedMappings';
 
 function readFixture(name: string): Buffer {
   return readFileSync(path.join(__dirname, 'fixtures', name));

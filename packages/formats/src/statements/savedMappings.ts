@@ -21,10 +21,3 @@ export function applySavedMapping(table: StatementTable, savedMapping: ColumnMap
     questions: certainty === 'doubtful' ? ['dateOrder'] : [],
   };
 }
-
-/** Returns the mapping under which debits and credits change places. */
-export function reverseDirections(mapping: ColumnMapping): ColumnMapping {
-  return mapping.moneyInColumn === null
-    ? { ...mapping, spendingSign: mapping.spendingSign === 'negative' ? 'positive' : 'negative' }
-    : { ...mapping, amountColumn: mapping.moneyInColumn, moneyInColumn: mapping.amountColumn };
-}
