@@ -20,7 +20,12 @@ export function createAppUpdates(): AppUpdates {
       setInterval(() => void registration?.update().catch(() => undefined), UPDATE_CHECK_INTERVAL_MS);
     },
   });
-  const applyUpdate = () => void activateWaitingWorker();
+
+  function applyUpdate() {
+    // `registerSW` reloads only a page that a worker already controlled when it loaded, which excludes a first visit.
+    navigator.serviceWorker.addEventListener('controllerchange', () => location.reload());
+    void activateWaitingWorker();
+  }
 
   return {
     onUpdateReady(listener) {

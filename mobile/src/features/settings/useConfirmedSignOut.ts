@@ -1,5 +1,6 @@
 import { useAccount, useSignOut } from '../../store';
 import { useFeedback } from '../../ui';
+import { listPendingUploads } from '../expenses/receiptStore';
 import { createSignOutConfirmation } from './createSignOutConfirmation';
 
 /** Returns a function that says what signing out would lose, and signs out if the user confirms. */
@@ -9,8 +10,12 @@ export function useConfirmedSignOut(): () => Promise<void> {
   const { requestConfirmation } = useFeedback();
 
   return async function confirmSignOut() {
-    const { status, conflicts } = engine.getSnapshot();
-    const counts = { changeCount: status.pendingCount, uploadCount: 0, conflictCount: conflicts.length };
+    const snapshot = engine.getSnapshot();
+    const counts = {
+      changeCount: snapshot.status.pendingCount,
+      uploadCount: listPendingUploads(snapshot).length,
+      conflictCount: snapshot.conflicts.length,
+    };
     if (await requestConfirmation(createSignOutConfirmation(counts))) await signOut();
   };
 }
