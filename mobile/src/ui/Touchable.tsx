@@ -1,5 +1,13 @@
 import { useState } from 'react';
-import { Animated, Platform, Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+import {
+  Animated,
+  Platform,
+  Pressable,
+  StyleSheet,
+  type PressableProps,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
 import { useServices } from '../services/ServicesContext';
 import { getKeyboardActivationProps } from './keyboardActivation';
 
@@ -25,7 +33,6 @@ export function Touchable({ onPress, style, role = 'button', disabled, ...pressa
     onPress();
   }
 
-  const enabledOpacity = isHovered ? 0.94 : 1;
   return (
     <AnimatedPressable
       role={role}
@@ -35,9 +42,14 @@ export function Touchable({ onPress, style, role = 'button', disabled, ...pressa
       onPressOut={() => animateScale(1)}
       onHoverIn={() => setIsHovered(true)}
       onHoverOut={() => setIsHovered(false)}
-      style={[style, { opacity: disabled ? 0.45 : enabledOpacity, transform: [{ scale }] }]}
+      style={[style, isHovered && styles.hovered, disabled && styles.disabled, { transform: [{ scale }] }]}
       {...(disabled ? {} : getKeyboardActivationProps(handlePress, role))}
       {...pressableProps}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  hovered: { filter: 'brightness(0.96)' },
+  disabled: { opacity: 0.45 },
+});

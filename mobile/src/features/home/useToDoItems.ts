@@ -7,21 +7,19 @@ import {
   getReadyToInvoice,
   listDraftShifts,
   listOverdueInvoices,
-  listPensionDeadlines,
   listUnsentInvoices,
   type AccountData,
   type Invoice,
   type IsoDate,
-  type PensionDeadlineTarget,
 } from '@locumfolio/domain';
 import { sumBy } from 'es-toolkit';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import ClockAlert from 'lucide-react-native/icons/clock-alert';
 import FilePlus from 'lucide-react-native/icons/file-plus';
-import Landmark from 'lucide-react-native/icons/landmark';
 import Send from 'lucide-react-native/icons/send';
 import { useAppNavigation, useRecordNavigation } from '../../navigation';
 import { useAccountData, useToday } from '../../store';
+import { usePensionToDoItems } from '../pension/usePensionToDoItems';
 import { useSyncToDoItems } from '../sync/useSyncToDoItems';
 import type { ToDoItem } from './ToDoItem';
 
@@ -111,25 +109,6 @@ function listWorkItems(data: AccountData, today: IsoDate, { navigate }: Navigati
   return items;
 }
 
-function listPensionItems(data: AccountData, today: IsoDate, { navigate, openInvoice }: Navigation): ToDoItem[] {
-  function openTarget(target: PensionDeadlineTarget) {
-    if (target.kind === 'formB') navigate('FormB', { month: target.month });
-    else if (target.kind === 'invoice') openInvoice(target.invoiceId);
-    else navigate('NewInvoice', { practiceId: target.practiceId });
-  }
-
-  return listPensionDeadlines(data, today)
-    .filter(deadline => deadline.needsAttention)
-    .map(({ id, title, detail, date, target }) => ({
-      key: id,
-      icon: Landmark,
-      tone: date < today ? 'danger' : 'warning',
-      title,
-      detail,
-      onPress: () => openTarget(target),
-    }));
-}
-
 /** Lists what needs the user's attention, most urgent kind first. */
 export function useToDoItems(): ToDoItem[] {
   const data = useAccountData();
@@ -140,6 +119,6 @@ export function useToDoItems(): ToDoItem[] {
     ...listOverdueItems(data, today, navigation),
     ...listUnsentItems(data, navigation),
     ...listWorkItems(data, today, navigation),
-    ...listPensionItems(data, today, navigation),
+    ...usePensionToDoItems(),
   ];
 }
