@@ -68,6 +68,7 @@ export async function createSyncEngine({
       await (localStore.sharing?.runExclusive('sync', task) ?? task());
     } catch (error) {
       phase = error instanceof SyncStop ? error.phase : 'failed';
+      if (!(error instanceof SyncStop || error instanceof LocalWriteError)) console.error('Sync attempt failed', error);
       isRetryRequested ||= retryRefused;
     }
     isRunning = false;

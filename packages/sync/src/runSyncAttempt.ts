@@ -1,5 +1,5 @@
-import { SCHEMA_VERSION } from '@locumfolio/domain';
 import type { Clock } from './engineTypes';
+import { isSchemaSupported } from './local/localView';
 import type { Replica } from './local/Replica';
 import { getMetadata } from './local/tables';
 import { mergeRemoteChanges } from './merge/mergeRemoteChanges';
@@ -45,7 +45,7 @@ export async function runSyncAttempt(options: AttemptOptions): Promise<void> {
   const { replica, server, onProgress } = options;
   // An empty transaction brings in what other tabs have stored, their cursor included.
   await replica.transact(() => null);
-  if (getMetadata(replica.tables).schemaVersion > SCHEMA_VERSION) throw new SyncStop('updateRequired');
+  if (!isSchemaSupported(replica.tables)) throw new SyncStop('updateRequired');
   const entitlement = replica.view.data?.profile.entitlement;
 
   for (let roundIndex = 0; roundIndex < MAX_ROUND_COUNT; roundIndex += 1) {

@@ -106,7 +106,7 @@ export function describeConflict(data: AccountData, conflict: Conflict): Conflic
     case 'recordUnreadable':
       return {
         title: `${KIND_NOUNS[conflict.kind]} couldn’t be downloaded`,
-        message: 'The copy in your account is damaged. Save it again on a device that still shows it correctly.',
+        message: 'The copy in your account is damaged. Edit it on a device that still shows it correctly.',
       };
     default:
       return describeInvoiceConflict(data, conflict);

@@ -11,6 +11,7 @@ import {
   orderBy,
   query,
   runTransaction,
+  setLogLevel,
   startAfter,
   where,
   type DocumentSnapshot,
@@ -33,6 +34,8 @@ function convertSnapshot(snapshot: DocumentSnapshot): RemoteDocument {
 }
 
 export function createFirestoreRemoteStore(firestore: Firestore, userId: string): RemoteStore {
+  // At the default level the SDK logs the whole body of a failed request, which can hold bank details.
+  setLogLevel('error');
   const profileReference = doc(firestore, 'users', userId);
   const headReference = doc(profileReference, 'sync', 'head');
 

@@ -47,10 +47,14 @@ function listDeviceValues(tables: Tables): LocalView['deviceValues'] {
   return Object.fromEntries([...tables.deviceValues.values()].map(row => [row.id, row.value]));
 }
 
+/** False once a newer version of the app, perhaps in another tab, has migrated the store. */
+export function isSchemaSupported(tables: Tables): boolean {
+  return getMetadata(tables).schemaVersion <= SCHEMA_VERSION;
+}
+
 export function createLocalView(tables: Tables, rows: LocalRows): LocalView {
-  const isReadable = getMetadata(tables).schemaVersion <= SCHEMA_VERSION;
   return {
-    data: isReadable ? createAccountData(rows) : null,
+    data: isSchemaSupported(tables) ? createAccountData(rows) : null,
     flaggedIds: listFlaggedIds(tables),
     conflicts: listConflicts(tables),
     deviceValues: listDeviceValues(tables),
@@ -59,6 +63,7 @@ export function createLocalView(tables: Tables, rows: LocalRows): LocalView {
 
 /** Returns `view` after `write`, which `tables` already hold. Parts that `write` leaves alone keep their identity. */
 export function updateLocalView(view: LocalView, tables: Tables, { put = {}, remove = {} }: LocalWrite): LocalView {
+  if (!isSchemaSupported(tables)) return { ...view, data: null };
   const isWritten = (table: TableName) => Boolean(put[table]?.length || remove[table]?.length);
   const hasFlagChange =
     put.outbox?.some(entry => entry.isRefused !== view.flaggedIds.has(entry.recordId)) ||

@@ -1,5 +1,5 @@
 import type { ActionSuccess } from '@locumfolio/domain';
-import { attachKind, listChangedRecords, type KindedRecord } from '../syncedRecords';
+import { attachKind, hasSameContent, listChangedRecords, type KindedRecord } from '../syncedRecords';
 import type { LocalWrite, OutboxEntry } from './localStore';
 import { createOutboxEntry, findOutboxEntry, findRecord, getMetadata, groupRecordsByKind, type Tables } from './tables';
 
@@ -13,6 +13,9 @@ export function stageChanges(tables: Tables, result: ActionSuccess<unknown>, now
 
   for (const { kind, record } of listChangedRecords(result.changes)) {
     const previous = findRecord(tables, kind, record.id);
+    const pendingEntry = findOutboxEntry(tables, kind, record.id);
+    // Saving an unchanged form must not outrank a real edit on another device, but it does retry a refused record.
+    if (previous && hasSameContent(previous, record) && !pendingEntry?.isRefused) continue;
     // A slow clock must not make an edit older than the version that it replaces.
     const updatedAt = Math.max(now, (previous?.updatedAt ?? 0) + 1);
     // An import over a tombstone counts as a new record, which merge rule 2 recognises by revision 0.
@@ -20,7 +23,7 @@ export function stageChanges(tables: Tables, result: ActionSuccess<unknown>, now
     records.push(attachKind(kind, { ...record, updatedAt, revision: isNew ? 0 : previous.revision }));
 
     const base = previous && previous.revision > 0 ? previous : null;
-    const entry = findOutboxEntry(tables, kind, record.id) ?? createOutboxEntry(kind, record.id, base);
+    const entry = pendingEntry ?? createOutboxEntry(kind, record.id, base);
     if (record.deleted && entry.isRefused && previous?.revision === 0 && entry.sentVersions.length === 0) {
       // The server never had this record, and might refuse its tombstone too.
       cancelledEntryIds.push(entry.id);

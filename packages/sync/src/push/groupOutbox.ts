@@ -5,10 +5,16 @@ import { getRecordKey } from '../syncedRecords';
 /** Outbox entries that the server must store together. */
 export type OutboxGroup = OutboxEntry[];
 
-/** Entries that share a link belong to one group: a user action, or a shift and the invoices that list it. */
+/** Entries that share a link belong to one group. An entry's links are its own key, its actions and these keys. */
+function listLinkedKeys(tables: Tables, { kind, recordId, base }: OutboxEntry): string[] {
+  if (kind === 'invoices') return tables.invoices.get(recordId)?.shiftIds.map(id => getRecordKey('shifts', id)) ?? [];
+  // A practice's deletion must not reach the server before the change that takes its last shift away.
+  const isLeavingPractice = base !== null && 'practiceId' in base && tables.practices.get(base.practiceId)?.deleted;
+  return isLeavingPractice ? [getRecordKey('practices', base.practiceId)] : [];
+}
+
 function listLinks(tables: Tables, entry: OutboxEntry): (string | number)[] {
-  const shiftIds = entry.kind === 'invoices' ? (tables.invoices.get(entry.recordId)?.shiftIds ?? []) : [];
-  return [entry.id, ...entry.actionIds, ...shiftIds.map(shiftId => getRecordKey('shifts', shiftId))];
+  return [entry.id, ...entry.actionIds, ...listLinkedKeys(tables, entry)];
 }
 
 function isPrerequisite(group: OutboxGroup): boolean {

@@ -21,18 +21,24 @@ export function packBatches<Item>(parts: readonly Item[][]): Item[][][] {
 
 /**
  * Splits a group that exceeds the push limit. After each push the server still has every invoice together with
- * its shifts, and no shift on two live invoices, because practices go first and void invoices before live ones.
+ * its shifts, and no shift on two live invoices, because void invoices go before live ones. Practices go
+ * first, or last if they are deleted.
  */
 export function splitGroup(tables: Tables, group: OutboxGroup): OutboxEntry[][] {
   if (group.length <= MAX_RECORDS_PER_PUSH) return [group];
   const parts = new Map<string, OutboxEntry[]>();
+  const isDeletedPractice = ({ kind, recordId }: OutboxEntry) =>
+    kind === 'practices' && tables.practices.get(recordId)?.deleted === true;
   const [invoiceEntries, otherEntries] = partition(group, entry => entry.kind === 'invoices');
-  const [practiceEntries, remainingEntries] = partition(otherEntries, entry => entry.kind === 'practices');
+  const [practiceEntries, remainingEntries] = partition(
+    otherEntries,
+    entry => entry.kind === 'practices' && !isDeletedPractice(entry),
+  );
   const getOrder = (entry: OutboxEntry) => Number(tables.invoices.get(entry.recordId)?.status !== 'void');
 
   for (const entry of practiceEntries) parts.set(entry.id, [entry]);
   for (const entry of sortBy(invoiceEntries, [getOrder])) parts.set(entry.recordId, [entry]);
-  for (const entry of remainingEntries) {
+  for (const entry of sortBy(remainingEntries, [isDeletedPractice])) {
     const invoiceId = entry.kind === 'shifts' ? tables.shifts.get(entry.recordId)?.invoiceId : null;
     const invoicePart = invoiceId ? parts.get(invoiceId) : undefined;
     if (invoicePart) invoicePart.push(entry);

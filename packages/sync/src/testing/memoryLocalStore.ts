@@ -18,6 +18,12 @@ export function createMemoryLocalStore(): MemoryLocalStore {
     readAll: async () => cloneJson(listRows(tables)),
     async write(write) {
       if (store.isFailing) throw new Error('The write failed because isFailing is true');
+      if (
+        Object.values(write.put ?? {})
+          .flat()
+          .some(row => typeof row.id !== 'string')
+      )
+        throw new Error('A row has no id');
       writeTables(tables, cloneJson(write));
     },
     async close(options) {

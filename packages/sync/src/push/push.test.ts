@@ -1,0 +1,179 @@
+import { createInvoice, deleteExpenses, deletePractice, deleteShift, updateProfile } from '@locumfolio/domain';
+import { createTestExpense, createTestPractice, createTestShift, TEST_PRACTICE_ID } from '@locumfolio/domain/testing';
+import { range } from 'es-toolkit';
+import type { RemoteStore } from '../remoteStore';
+import { openTwoDevices, syncInOrder, type TestDevice } from '../testing';
+
+const expense = createTestExpense();
+
+/** Runs `intercept` in place of the device's next push. It receives the function that makes the real call. */
+function interceptNextPush(
+  device: TestDevice,
+  intercept: (send: () => ReturnType<RemoteStore['push']>) => ReturnType<RemoteStore['push']>,
+) {
+  const { push } = device.remoteStore;
+  jest.spyOn(device.remoteStore, 'push').mockImplementationOnce((...args) => intercept(() => push(...args)));
+}
+
+async function syncLosingResponse(device: TestDevice) {
+  interceptNextPush(device, async send => {
+    await send();
+    throw new Error('The response was lost');
+  });
+  await device.sync();
+}
+
+describe('a push', () => {
+  it('carries an invoice, its shifts and the counter together', async () => {
+    const shift = createTestShift();
+    const { phone } = await openTwoDevices({ shifts: [shift] });
+    const push = jest.spyOn(phone.remoteStore, 'push');
+    await phone.perform(createInvoice, { shiftIds: [shift.id] });
+    await phone.sync();
+    expect(push.mock.calls.map(([, records]) => records.map(({ kind }) => kind).sort())).toEqual([
+      ['invoices', 'profile', 'shifts'],
+    ]);
+  });
+
+  it('holds at most 400 records of a large import', async () => {
+    const { phone } = await openTwoDevices();
+    const push = jest.spyOn(phone.remoteStore, 'push');
+    await phone.save({ expenses: range(1000).map(() => createTestExpense()) });
+    await phone.sync();
+    expect(push.mock.calls.map(([, records]) => records.length)).toEqual([400, 400, 200]);
+  });
+
+  it('keeps each invoice with its shifts when their group exceeds the limit', async () => {
+    const { phone } = await openTwoDevices();
+    const push = jest.spyOn(phone.remoteStore, 'push');
+    const shifts = range(500).map(() => createTestShift());
+    await phone.save({ shifts });
+    for (const part of [shifts.slice(0, 250), shifts.slice(250)])
+      await phone.perform(createInvoice, { shiftIds: part.map(({ id }) => id) });
+    await phone.sync();
+    expect(push.mock.calls.map(([, records]) => records.length)).toEqual([1, 251, 251]);
+  });
+
+  it('leaves a record queued if it was edited in flight', async () => {
+    const { server, phone } = await openTwoDevices();
+    await phone.save({ expenses: [expense] });
+    interceptNextPush(phone, async send => {
+      await phone.save({ expenses: [{ ...expense, description: 'Edited in flight' }] });
+      return send();
+    });
+    await phone.sync();
+    expect(server.listRecords('expenses')).toMatchObject([{ description: 'Edited in flight' }]);
+  });
+
+  it('is retried, not flagged, when it loses a race', async () => {
+    const { server, phone, laptop } = await openTwoDevices();
+    await phone.save({ expenses: [expense] });
+    await laptop.save({ expenses: [createTestExpense()] });
+    interceptNextPush(phone, async send => {
+      await laptop.sync();
+      return send();
+    });
+    await phone.sync();
+    expect(server.listRecords('expenses')).toHaveLength(2);
+  });
+});
+
+describe('after a lost response', () => {
+  it('an edit on top of the pushed version is no conflict', async () => {
+    const { server, phone } = await openTwoDevices();
+    await phone.save({ expenses: [expense] });
+    await syncLosingResponse(phone);
+    await phone.save({ expenses: [{ ...expense, description: 'Edited' }] });
+    await phone.sync();
+    expect(server.listRecords('expenses')).toMatchObject([{ description: 'Edited' }]);
+    expect(phone.getConflicts()).toEqual([]);
+  });
+
+  it('an invoice keeps its number', async () => {
+    const shift = createTestShift();
+    const { server, phone } = await openTwoDevices({ shifts: [shift] });
+    await phone.perform(createInvoice, { shiftIds: [shift.id] });
+    await syncLosingResponse(phone);
+    await phone.sync();
+    expect(server.listRecords('invoices')).toMatchObject([{ number: 'INV-0001', status: 'draft' }]);
+    expect(phone.getStatus().pendingCount).toBe(0);
+  });
+
+  it('another device’s undoing of the pushed change is recorded', async () => {
+    const { phone, laptop } = await openTwoDevices();
+    await phone.perform(updateProfile, { mileagePence: 50 });
+    await syncLosingResponse(phone);
+    await laptop.sync();
+    await laptop.perform(updateProfile, { mileagePence: 45 });
+    await syncInOrder(laptop, phone);
+    expect(phone.getConflicts()).toMatchObject([
+      { fields: ['mileagePence'], losing: { record: { mileagePence: 45 } } },
+    ]);
+  });
+});
+
+describe('a refused write', () => {
+  it('flags its whole action and lets other actions through', async () => {
+    const shift = createTestShift();
+    const { server, phone } = await openTwoDevices({ shifts: [shift] });
+    server.isRefused = ({ kind }) => kind === 'invoices';
+    const invoice = await phone.perform(createInvoice, { shiftIds: [shift.id] });
+    await phone.save({ expenses: [expense] });
+    await phone.sync();
+    expect(phone.engine.getSnapshot().flaggedIds).toEqual(new Set([invoice.id, shift.id]));
+    expect(server.listRecords('expenses')).toHaveLength(1);
+  });
+
+  it('holds back the shifts of a new practice', async () => {
+    const { server, phone } = await openTwoDevices();
+    server.isRefused = ({ kind }) => kind === 'practices';
+    await phone.save({ practices: [createTestPractice({ id: 'new' })] });
+    await phone.save({ shifts: [createTestShift({ practiceId: 'new' })] });
+    await phone.sync();
+    expect(server.listRecords('shifts')).toEqual([]);
+    expect(phone.engine.getSnapshot().flaggedIds.size).toBe(2);
+  });
+
+  it('holds back the deletion of a practice whose last shift is still on the server', async () => {
+    const shift = createTestShift();
+    const { server, phone } = await openTwoDevices({ shifts: [shift] });
+    server.isRefused = ({ kind }) => kind === 'shifts';
+    await phone.perform(deleteShift, { shiftId: shift.id });
+    await phone.perform(deletePractice, { practiceId: TEST_PRACTICE_ID });
+    await phone.sync();
+    expect(server.listRecords('practices')).toMatchObject([{ deleted: false }]);
+  });
+
+  async function createRefusedExpense() {
+    const { server, phone } = await openTwoDevices();
+    server.isRefused = () => true;
+    await phone.save({ expenses: [expense] });
+    await phone.sync();
+    return { server, phone };
+  }
+
+  it('is retried by syncNow', async () => {
+    const { server, phone } = await createRefusedExpense();
+    server.isRefused = () => false;
+    await phone.sync();
+    expect(phone.engine.getSnapshot()).toMatchObject({ flaggedIds: new Set(), status: { pendingCount: 0 } });
+  });
+
+  it('leaves the outbox when the user deletes the record', async () => {
+    const { phone } = await createRefusedExpense();
+    await phone.perform(deleteExpenses, { expenseIds: [expense.id] });
+    expect(phone.getStatus().pendingCount).toBe(0);
+  });
+
+  it('is not assumed when the session has ended', async () => {
+    const { server, phone } = await openTwoDevices();
+    await phone.save({ expenses: [expense] });
+    interceptNextPush(phone, send => {
+      server.isSessionValid = false;
+      return send();
+    });
+    await phone.sync();
+    expect(phone.getStatus().phase).toBe('unauthenticated');
+    expect(phone.engine.getSnapshot().flaggedIds.size).toBe(0);
+  });
+});
