@@ -7,7 +7,7 @@ import { StyleSheet, View } from 'react-native';
 /** The lines of a calculation, inside a `Card`, with a rule above each total. */
 export function AmountLines({ lines }: { lines: readonly AmountLine[] }) {
   return lines.map((line, index) => (
-    <Fragment key={line.label}>
+    <Fragment key={`${line.label} ${line.detail}`}>
       {line.isTotal && index > 0 && (
         <View style={styles.divider}>
           <Divider />

@@ -8,7 +8,6 @@ import {
   type FormB,
 } from '@locumfolio/domain';
 import { createFormBFileName, createFormBHtml } from '@locumfolio/formats';
-import { upperFirst } from 'es-toolkit';
 import Share from 'lucide-react-native/icons/share';
 import type { ReactNode } from 'react';
 import { useRecords, useToday } from '../../store';
@@ -38,7 +37,7 @@ export function FormBPage({ formB, nextStep, menu, children }: Props) {
 
   return (
     <Page
-      title={`Form B · ${formatMonth(formB.month)}`}
+      title={`${formatMonth(formB.month, 'longMonth')} Form B`}
       action={menu}
       footer={
         <Columns>
@@ -59,7 +58,7 @@ export function FormBPage({ formB, nextStep, menu, children }: Props) {
         </Row>
         <Text variant="display">{formatPence(getAmountToPayPence(formB))}</Text>
         <Text color="textSecondary" align="center">
-          {upperFirst(describeFormB(formB, today))}
+          {formatMonth(formB.month)} · {describeFormB(formB, today)}
         </Text>
       </Stack>
       <FormBNotices formB={formB} />
@@ -70,7 +69,7 @@ export function FormBPage({ formB, nextStep, menu, children }: Props) {
         </Text>
       </Card>
       {children}
-      <SectionHeader title="Pensionable pay by invoice" />
+      <SectionHeader title="Invoices" />
       <FormBRows rows={formB.rows} />
     </Page>
   );

@@ -1,6 +1,4 @@
 import { formatPence } from '@locumfolio/domain';
-import { spacing } from '@locumfolio/theme';
-import { StyleSheet } from 'react-native';
 import { Card, Row, Stack, Text } from '../../ui';
 
 interface Props {
@@ -25,7 +23,7 @@ export function SummaryCard({ label, amountPence, caption, figures }: Props) {
           {caption}
         </Text>
       </Stack>
-      <Row wrap gap="none" align="flex-start" style={styles.figures}>
+      <Row wrap gap="xl" align="flex-start">
         {figures.map(figure => (
           <Stack key={figure.label} accessible gap="none">
             <Text variant="overline" color="textInverseSecondary">
@@ -40,7 +38,3 @@ export function SummaryCard({ label, amountPence, caption, figures }: Props) {
     </Card>
   );
 }
-
-const styles = StyleSheet.create({
-  figures: { columnGap: spacing.xl, rowGap: spacing.sm },
-});

@@ -64,7 +64,7 @@ describe('the pension screen', () => {
   it('opens an overdue form from its month', async () => {
     await renderAccount(openData, '/pension');
     await pressButton('Overdue');
-    expect(await screen.findByRole('heading', { name: 'Form B · December 2026' })).toBeOnTheScreen();
+    expect(await screen.findByRole('heading', { name: 'December Form B' })).toBeOnTheScreen();
   });
 });
 

@@ -14,7 +14,8 @@ export function EstimateSection({ summary }: { summary: TaxYearSummary }) {
       <SectionHeader title="How the estimate is worked out" />
       <Card>
         <AmountLines lines={listEstimateWorking(summary)} />
-        <Stack gap="xs">
+        <Stack gap="sm">
+          <Text variant="captionStrong">Assumptions</Text>
           {listEstimateAssumptions(summary, profile).map(assumption => (
             <Text key={assumption} variant="caption" color="textSecondary">
               {assumption}

@@ -19,8 +19,8 @@ export function SelfAssessmentSection({ summary }: { summary: TaxYearSummary }) 
           ]}
         />
         <Text variant="caption" color="textSecondary">
-          On the cash basis, so this differs from Earned. Registration, training and equipment are under Other expenses:
-          ask your accountant if any belong in another box.
+          Boxes are for SA103F and the short SA103S. Cash basis, so this differs from Earned. Registration, training and
+          equipment are under Other expenses: ask your accountant if any belong in another box.
         </Text>
       </Card>
     </>

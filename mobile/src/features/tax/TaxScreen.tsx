@@ -5,19 +5,18 @@ import {
   getTaxYear,
   getTaxYearRange,
   listOptionalLine,
-  listPensionPaidLines,
 } from '@locumfolio/domain';
 import { createFileName, createTaxYearSummaryHtml } from '@locumfolio/formats';
 import Share from 'lucide-react-native/icons/share';
 import { useMemo } from 'react';
 import { useAppNavigation, type ScreenProps } from '../../navigation';
 import { useAccountData, useToday } from '../../store';
-import { Card, Columns, IconButton, Notice, Page, PeriodStepper, SectionHeader, Stack } from '../../ui';
-import { AmountLines } from '../pension/AmountLines';
+import { Columns, IconButton, Notice, Page, PeriodStepper, Stack } from '../../ui';
 import { SummaryCard } from '../pension/SummaryCard';
 import { useShareFile } from '../pension/useShareFile';
 import { EstimateSection } from './EstimateSection';
 import { MtdSection } from './MtdSection';
+import { PensionPaidSection } from './PensionPaidSection';
 import { SelfAssessmentSection } from './SelfAssessmentSection';
 import { TravelSection } from './TravelSection';
 
@@ -74,14 +73,7 @@ export function TaxScreen({ route }: ScreenProps<'Tax'>) {
         <Stack>
           <SelfAssessmentSection summary={summary} />
           <TravelSection summary={summary} />
-          {(data.profile.pensionEnabled || summary.pensionPaid.totalPence !== 0) && (
-            <>
-              <SectionHeader title="Pension paid" />
-              <Card>
-                <AmountLines lines={listPensionPaidLines(summary.pensionPaid)} />
-              </Card>
-            </>
-          )}
+          <PensionPaidSection summary={summary} />
         </Stack>
         <Stack>
           <EstimateSection summary={summary} />

@@ -47,13 +47,13 @@ function createTenWeekDeadline(
 function createFormBDeadline(formB: FormB): PensionDeadline {
   const dueDateText = formatDate(formB.dueDate, 'dayMonth');
   const monthName = formatMonth(formB.month, 'longMonth');
+  const hasOnlyAdjustments = formB.rows.every(row => row.isAdjustment);
+  const openDetail = hasOnlyAdjustments ? 'To adjust an earlier form' : `For payments received in ${monthName}`;
   const isOpen = formB.status === 'open';
   return {
     id: `form-b-${formB.month}`,
     title: isOpen ? `Pension Form B due ${dueDateText}` : `Pension payment due ${dueDateText}`,
-    detail: isOpen
-      ? `For payments received in ${monthName}`
-      : `${formatPence(getAmountToPayPence(formB))} for your ${monthName} Form B`,
+    detail: isOpen ? openDetail : `${formatPence(getAmountToPayPence(formB))} for your ${monthName} Form B`,
     date: formB.dueDate,
     reminderDate: addDays(formB.dueDate, -FORM_B_NOTICE_DAYS),
     needsAttention: true,

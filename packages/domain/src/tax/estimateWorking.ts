@@ -10,7 +10,8 @@ import type { TaxYearSummary } from './taxYearSummary';
 function listBandLines(name: string, charge: BandedCharge): AmountLine[] {
   if (charge.bands.length === 0) return [{ label: name, amountPence: 0 }];
   return charge.bands.map(band => ({
-    label: `${name}, ${band.ratePercent}% of ${formatPence(band.amountPence)}`,
+    label: name,
+    detail: `${band.ratePercent}% of ${formatPence(band.amountPence)}`,
     amountPence: band.chargePence,
   }));
 }

@@ -23,5 +23,5 @@ export const TAX_FIELD_BY_CATEGORY: Record<ExpenseCategory, TaxField> = {
 };
 
 export function formatTaxBoxes(field: TaxField): string {
-  return `SA103F box ${TAX_BOXES[field].fullBox} · SA103S box ${TAX_BOXES[field].shortBox}`;
+  return `Box ${TAX_BOXES[field].fullBox} · short form ${TAX_BOXES[field].shortBox}`;
 }

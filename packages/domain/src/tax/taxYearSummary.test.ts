@@ -119,16 +119,18 @@ describe('the estimate', () => {
     applyAction(saveTaxInputs, data, { taxYear: 2026, nation: 'england', otherIncomePence, taxDeductedPence }).data;
 
   it('shows each step from £60,000 of profit to £13,888.60', () => {
-    expect(listEstimateWorking(summarizeData(data)).map(line => [line.label, line.amountPence])).toEqual([
-      ['Profit', 6_000_000],
-      ['Personal allowance', -1_257_000],
-      ['Taxable income', 4_743_000],
-      ['Income tax, 20% of £37,700.00', 754_000],
-      ['Income tax, 40% of £9,730.00', 389_200],
-      ['Class 4 National Insurance, 6% of £37,700.00', 226_200],
-      ['Class 4 National Insurance, 2% of £9,730.00', 19_460],
-      ['Estimate', 1_388_860],
-    ]);
+    expect(listEstimateWorking(summarizeData(data)).map(line => [line.detail ?? line.label, line.amountPence])).toEqual(
+      [
+        ['Profit', 6_000_000],
+        ['Personal allowance', -1_257_000],
+        ['Taxable income', 4_743_000],
+        ['20% of £37,700.00', 754_000],
+        ['40% of £9,730.00', 389_200],
+        ['6% of £37,700.00', 226_200],
+        ['2% of £9,730.00', 19_460],
+        ['Estimate', 1_388_860],
+      ],
+    );
   });
 
   it('charges income tax but no Class 4 on other income', () => {
@@ -157,6 +159,13 @@ describe('pension paid', () => {
     expect(unpaidSummary.incomeTax.taxableIncomePence - paidSummary.incomeTax.taxableIncomePence).toBe(
       675_000 + 776_520,
     );
+  });
+
+  it('is reported apart from the employer contributions received', () => {
+    expect(unpaidSummary).toMatchObject({
+      employerContributionsReceivedPence: 776_520,
+      pensionPaid: { totalPence: 0 },
+    });
   });
 
   it('does not reduce Class 4', () => {

@@ -1,4 +1,5 @@
-import type { IsoDate } from '../core/dates';
+import { sumBy } from 'es-toolkit';
+import { getTaxYear, type IsoDate } from '../core/dates';
 import { sumFormBs, type FormBTotals } from '../pension/formB';
 import type { AccountData } from '../records/accountData';
 import { calculateCashBasisFigures, listFormBsPaidInTaxYear, type CashBasisFigures } from './cashBasis';
@@ -8,6 +9,8 @@ import { getMileageTable } from './taxRates';
 
 export interface TaxYearSummary extends CashBasisFigures, TaxInputs {
   taxYear: number;
+  /** The part of the money received that is employer contributions, on the invoices settled in the year. */
+  employerContributionsReceivedPence: number;
   pensionPaid: FormBTotals;
   incomeTax: IncomeTax;
   class4: BandedCharge;
@@ -17,6 +20,13 @@ export interface TaxYearSummary extends CashBasisFigures, TaxInputs {
   paymentDueDate: IsoDate;
   /** Differs from `taxYear` when any rate comes from another year's table. */
   ratesTaxYear: number;
+}
+
+function sumEmployerContributionsReceived(data: AccountData, taxYear: number): number {
+  const settledInvoices = [...data.invoices.values()].filter(
+    ({ paidDate }) => paidDate && getTaxYear(paidDate) === taxYear,
+  );
+  return sumBy(settledInvoices, invoice => invoice.snapshot.pension?.employerContributionPence ?? 0);
 }
 
 export function calculateTaxYearSummary(data: AccountData, taxYear: number, today: IsoDate): TaxYearSummary {
@@ -35,6 +45,7 @@ export function calculateTaxYearSummary(data: AccountData, taxYear: number, toda
     ...figures,
     ...inputs,
     taxYear,
+    employerContributionsReceivedPence: sumEmployerContributionsReceived(data, taxYear),
     pensionPaid,
     incomeTax,
     class4,

@@ -36,6 +36,14 @@ function createBoxesBlock(summary: TaxYearSummary): DocumentBlock {
   };
 }
 
+function listContributionsReceivedBlocks({ employerContributionsReceivedPence }: TaxYearSummary): DocumentBlock[] {
+  const lines = listOptionalLine(
+    'Employer pension contributions within money received',
+    employerContributionsReceivedPence,
+  );
+  return lines.length === 0 ? [] : [{ kind: 'fields', rows: convertAmountLines(lines) }];
+}
+
 function createTravelBlock(summary: TaxYearSummary): DocumentBlock {
   return {
     kind: 'fields',
@@ -64,6 +72,7 @@ export function createTaxYearSummaryHtml(data: AccountData, taxYear: number, tod
     pageLabel: title,
     blocks: [
       createBoxesBlock(summary),
+      ...listContributionsReceivedBlocks(summary),
       createTravelBlock(summary),
       ...(summary.pensionPaid.totalPence === 0 ? [] : [pensionBlock]),
       { kind: 'fields', heading: 'Estimated tax', rows: convertAmountLines(listEstimateWorking(summary)) },
