@@ -13,7 +13,7 @@ import {
 import { spacing } from '@locumfolio/theme';
 import BellRing from 'lucide-react-native/icons/bell-ring';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useAppNavigation, useRecordNavigation } from '../../navigation';
 import { useRecords, useToday } from '../../store';
 import {
@@ -29,8 +29,10 @@ import {
   SectionHeader,
   Stack,
   Text,
+  useIsCompact,
 } from '../../ui';
-import { describeInvoiceState, joinDetails } from './invoiceText';
+import { arrangeRowText, describeInvoiceState, joinDetails } from './invoiceText';
+import { RowWithButton } from './RowWithButton';
 
 const AGE_LABELS: Record<DebtAge, string> = {
   over60Days: 'Over 60 days late',
@@ -80,25 +82,26 @@ function DebtRow({ invoice }: { invoice: Invoice }) {
   const { openInvoice } = useRecordNavigation();
   const today = useToday();
   const practiceName = useRecords(data => getInvoicePracticeName(data.practices, invoice));
+  const isCompact = useIsCompact();
   const chaseLine = invoice.lastChasedDate ? `\nChased ${formatShortDate(invoice.lastChasedDate, today)}` : '';
+  const details = joinDetails(invoice.number, describeInvoiceState(invoice, today)) + chaseLine;
   return (
-    <Row gap="none">
-      <Stack fill>
-        <ListRow
-          title={practiceName}
-          subtitle={joinDetails(invoice.number, describeInvoiceState(invoice, today)) + chaseLine}
-          value={formatPence(getInvoiceBalancePence(invoice))}
-          onPress={() => openInvoice(invoice.id)}
-        />
-      </Stack>
-      <View style={styles.chaseButton}>
+    <RowWithButton
+      button={
         <IconButton
           icon={BellRing}
           label={`Chase ${invoice.number}`}
           onPress={() => navigation.navigate('ChaseInvoice', { invoiceId: invoice.id })}
         />
-      </View>
-    </Row>
+      }
+    >
+      <ListRow
+        title={practiceName}
+        {...arrangeRowText(details, getInvoiceBalancePence(invoice), isCompact)}
+        trailing={null}
+        onPress={() => openInvoice(invoice.id)}
+      />
+    </RowWithButton>
   );
 }
 
@@ -151,6 +154,5 @@ export function DebtsScreen() {
 }
 
 const styles = StyleSheet.create({
-  chaseButton: { paddingRight: spacing.md },
   lastRow: { paddingBottom: spacing.md },
 });

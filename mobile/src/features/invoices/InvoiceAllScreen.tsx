@@ -89,7 +89,7 @@ export function InvoiceAllScreen() {
         />
       }
     >
-      <Text color="textSecondary">One invoice for each practice, dated today. Nothing is sent until you send it.</Text>
+      <Text color="textSecondary">One invoice for each practice, dated today. Nothing is sent yet.</Text>
       <MissingDetailsNotice practices={selectedDrafts.map(draft => draft.practice)} />
       {data.profile.pensionEnabled ? (
         drafts.map(draft => (

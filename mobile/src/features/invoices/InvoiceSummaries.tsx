@@ -7,6 +7,7 @@ import {
 } from '@locumfolio/domain';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useMemo } from 'react';
+import { StyleSheet } from 'react-native';
 import { useAppNavigation } from '../../navigation';
 import { useRecords, useToday } from '../../store';
 import { Button, Card, Icon, ListRow, Row, RowGroup, Stack, Text } from '../../ui';
@@ -21,8 +22,8 @@ export function ReadyToInvoiceCard() {
   if (ready.shiftCount === 0) return null;
   return (
     <Card variant="inverse">
-      <Row wrap justify="space-between">
-        <Stack accessible gap="none">
+      <Row wrap>
+        <Stack accessible gap="none" style={styles.total}>
           <Text variant="overline" color="textInverseSecondary">
             Ready to invoice
           </Text>
@@ -33,7 +34,12 @@ export function ReadyToInvoiceCard() {
             {formatCount(ready.shiftCount, 'shift')} at {formatCount(ready.groups.length, 'practice')}
           </Text>
         </Stack>
-        <Button label="Invoice all" variant="accent" onPress={() => navigation.navigate('InvoiceAll')} />
+        <Button
+          label="Invoice all"
+          variant="accent"
+          onPress={() => navigation.navigate('InvoiceAll')}
+          style={styles.button}
+        />
       </Row>
     </Card>
   );
@@ -57,3 +63,6 @@ export function OutstandingLink() {
     </RowGroup>
   );
 }
+
+// The button fills its line only once it has wrapped.
+const styles = StyleSheet.create({ total: { flexGrow: 100 }, button: { flexGrow: 1 } });

@@ -10,18 +10,19 @@ import {
 import { useState } from 'react';
 import type { ScreenProps } from '../../navigation';
 import { useRecords, useToday } from '../../store';
-import { ListRow, Page, PracticeAvatar, RowGroup, SectionHeader } from '../../ui';
+import { ListRow, Page, PracticeAvatar, RowGroup, SectionHeader, useIsCompact } from '../../ui';
 import { NewInvoiceForm } from './compose/NewInvoiceForm';
 import { NothingToInvoice } from './compose/NothingToInvoice';
 import { joinDetails } from './invoiceText';
 
 function PracticeWorkRow({ work: { practice, shifts }, onPress }: { work: PracticeWork; onPress: () => void }) {
   const today = useToday();
+  const isCompact = useIsCompact();
   const readyShifts = shifts.filter(shift => isShiftReadyToInvoice(shift, today));
   const otherCount = shifts.length - readyShifts.length;
   return (
     <ListRow
-      leading={<PracticeAvatar name={practice.name} colorIndex={practice.colorIndex} />}
+      leading={!isCompact && <PracticeAvatar name={practice.name} colorIndex={practice.colorIndex} />}
       title={practice.name}
       subtitle={joinDetails(
         `${formatCount(readyShifts.length, 'shift')} ready`,

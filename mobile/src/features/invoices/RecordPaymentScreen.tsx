@@ -10,7 +10,7 @@ import {
   recordPayment,
   type Invoice,
 } from '@locumfolio/domain';
-import { sumBy, uniqBy, xor } from 'es-toolkit';
+import { sumBy, uniqBy, upperFirst, xor } from 'es-toolkit';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useState } from 'react';
 import { useDiscardGuard, type ScreenProps } from '../../navigation';
@@ -43,7 +43,7 @@ function formatBalanceInput(invoices: readonly Invoice[]): string {
 
 function describeAllocation(invoice: Invoice, amountPence: number): string {
   const remainingPence = getInvoiceBalancePence(invoice) - amountPence;
-  return remainingPence === 0 ? 'Paid in full by this payment' : `Leaves ${formatPence(remainingPence)} to pay`;
+  return remainingPence === 0 ? 'pays it in full' : `leaves ${formatPence(remainingPence)} to pay`;
 }
 
 export function RecordPaymentScreen({ route }: ScreenProps<'RecordPayment'>) {
@@ -126,8 +126,11 @@ export function RecordPaymentScreen({ route }: ScreenProps<'RecordPayment'>) {
           return (
             <CheckboxRow
               key={invoice.id}
-              title={joinDetails(invoice.number, describeInvoiceState(invoice, today))}
-              subtitle={isChecked ? describeAllocation(invoice, amountPence) : undefined}
+              title={invoice.number}
+              subtitle={joinDetails(
+                upperFirst(describeInvoiceState(invoice, today)),
+                isChecked && describeAllocation(invoice, amountPence),
+              )}
               value={formatPence(getInvoiceBalancePence(invoice))}
               isChecked={isChecked}
               onChange={() => selectInvoices(xor(invoiceIdsField.value, [invoice.id]))}

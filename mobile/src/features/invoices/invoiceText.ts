@@ -34,3 +34,9 @@ export function describeRemainingBalance(invoice: Invoice): string | null {
 export function joinDetails(...details: (string | null | false)[]): string {
   return details.filter(Boolean).join(' · ');
 }
+
+/** Returns a row's `subtitle` and `value`. In a narrow row the amount goes under the title, leaving that its width. */
+export function arrangeRowText(details: string, amountPence: number, isNarrow: boolean) {
+  const amount = formatPence(amountPence);
+  return isNarrow ? { subtitle: `${amount}\n${details}` } : { subtitle: details, value: amount };
+}

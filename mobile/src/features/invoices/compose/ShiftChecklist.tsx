@@ -1,19 +1,17 @@
 import {
   formatDate,
-  formatPence,
   formatTimeRange,
   formatCount,
   getShiftTotalPence,
   type IsoDate,
   type Shift,
 } from '@locumfolio/domain';
-import { spacing } from '@locumfolio/theme';
 import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { useRecords, useToday } from '../../../store';
-import { Button, CardSegment, CheckboxRow, IconButton, List, Row, RowGroup, SectionHeader, Stack } from '../../../ui';
-import { joinDetails } from '../invoiceText';
+import { Button, CardSegment, CheckboxRow, IconButton, List, RowGroup, SectionHeader, useIsCompact } from '../../../ui';
+import { arrangeRowText, joinDetails } from '../invoiceText';
+import { RowWithButton } from '../RowWithButton';
 import { MissingDetailsNotice } from './MissingDetailsNotice';
 import { PensionableSwitch } from './PensionableSwitch';
 import type { ShiftSelection } from './useShiftSelection';
@@ -40,6 +38,7 @@ export function ShiftChecklist({ selection, header, onCorrect }: Props) {
   const today = useToday();
   const isPensionEnabled = useRecords(data => data.profile.pensionEnabled);
   const { practice, shifts, content, request, setSelected } = selection;
+  const isNarrow = useIsCompact() && onCorrect !== undefined;
   const selectedIds = new Set(request.shiftIds);
   const isAllSelected = selectedIds.size === shifts.length;
   return (
@@ -75,31 +74,27 @@ export function ShiftChecklist({ selection, header, onCorrect }: Props) {
         const title = formatDate(shift.date, isThisYear ? 'weekdayDayMonth' : 'weekdayDayMonthYear');
         return (
           <CardSegment isFirst={index === 0} isLast={index === shifts.length - 1}>
-            <Row gap="none">
-              <Stack fill>
-                <CheckboxRow
-                  title={title}
-                  subtitle={describeShift(shift, today)}
-                  value={formatPence(getShiftTotalPence(shift))}
-                  isChecked={selectedIds.has(shift.id)}
-                  onChange={isChecked => setSelected([shift], isChecked)}
-                />
-              </Stack>
-              {onCorrect && (
-                <View style={styles.editButton}>
+            <RowWithButton
+              button={
+                onCorrect && (
                   <IconButton
                     icon={Pencil}
                     label={`Correct ${title}, ${shift.start}`}
                     onPress={() => onCorrect(shift)}
                   />
-                </View>
-              )}
-            </Row>
+                )
+              }
+            >
+              <CheckboxRow
+                title={title}
+                {...arrangeRowText(describeShift(shift, today), getShiftTotalPence(shift), isNarrow)}
+                isChecked={selectedIds.has(shift.id)}
+                onChange={isChecked => setSelected([shift], isChecked)}
+              />
+            </RowWithButton>
           </CardSegment>
         );
       }}
     />
   );
 }
-
-const styles = StyleSheet.create({ editButton: { paddingRight: spacing.md } });
