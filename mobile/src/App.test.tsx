@@ -1,5 +1,7 @@
 import { createTestShift } from '@locumfolio/domain/testing';
+import { createMemoryLocalStore } from '@locumfolio/sync/testing';
 import { act, screen } from '@testing-library/react-native';
+import * as financeTotals from '../../packages/domain/src/finance/totals';
 import { pressButton, pressControl, renderApp } from './testing';
 
 describe('navigation', () => {
@@ -31,5 +33,31 @@ describe('session', () => {
     const app = await renderApp({ records: { shifts: [createTestShift()] } });
     await act(async () => app.setSession(null));
     expect((await app.localStore.readAll()).shifts).toHaveLength(1);
+  });
+});
+
+describe('recovery', () => {
+  beforeEach(() => jest.spyOn(console, 'error').mockImplementation(() => {}));
+  afterEach(() => jest.mocked(console.error).mockRestore());
+
+  it('opens the account on a retry after the local store failed to open', async () => {
+    const openLocalStore = jest
+      .fn()
+      .mockRejectedValueOnce(new Error('Disk full'))
+      .mockResolvedValue(createMemoryLocalStore());
+    await renderApp({ services: { openLocalStore } });
+    await pressButton('Try again');
+    expect(await screen.findByRole('tab', { name: 'Home' })).toBeOnTheScreen();
+  });
+
+  it('keeps the records through a rendering error', async () => {
+    await renderApp({ records: { shifts: [createTestShift()] } });
+    const calculateSpy = jest.spyOn(financeTotals, 'calculateFinanceTotals').mockImplementation(() => {
+      throw new Error('Rendering failed');
+    });
+    await pressControl('tab', 'Finance');
+    calculateSpy.mockRestore();
+    await pressButton('Try again');
+    expect(await screen.findByRole('button', { name: /^Earned £400\.00/ })).toBeOnTheScreen();
   });
 });

@@ -7,9 +7,10 @@ import { TAB_ITEMS, type TabBarProps } from './tabItems';
 
 export function FloatingTabBar({ selectedName, onSelect }: TabBarProps) {
   const styles = useStyles();
-  const bottom = Math.max(useSafeAreaInsets().bottom, spacing.md);
+  const paddingBottom = Math.max(useSafeAreaInsets().bottom, spacing.md);
   return (
-    <View role="navigation" style={[styles.container, { bottom }]}>
+    <View role="navigation" style={[styles.container, { paddingBottom }]}>
+      <View style={styles.backdrop} />
       <View role="tablist" style={styles.bar}>
         {TAB_ITEMS.map(({ name, icon }) => {
           const color = name === selectedName ? 'primary' : 'textSecondary';
@@ -37,10 +38,21 @@ export function FloatingTabBar({ selectedName, onSelect }: TabBarProps) {
 const useStyles = createStyles(palette => ({
   container: {
     position: 'absolute',
-    left: spacing.md,
-    right: spacing.md,
+    left: 0,
+    right: 0,
+    bottom: 0,
+    paddingHorizontal: spacing.md,
     alignItems: 'center',
     pointerEvents: 'box-none',
+  },
+  // Rows scroll behind the bar's upper half and do not reappear below it.
+  backdrop: {
+    position: 'absolute',
+    top: TAB_BAR_HEIGHT / 2,
+    left: 0,
+    right: 0,
+    bottom: 0,
+    backgroundColor: palette.background,
   },
   bar: {
     flexDirection: 'row',

@@ -3,6 +3,7 @@ import {
   calculateOutstandingTotal,
   calculatePaidTotal,
   formatCount,
+  formatDate,
   formatPence,
   getMonth,
   getMonthRange,
@@ -25,6 +26,7 @@ export function MonthTotals() {
   const { width, fontScale } = useWindowDimensions();
   const today = useToday();
   const invoices = useRecords(data => data.invoices);
+  const monthName = formatDate(today, 'longMonth');
   const range = getMonthRange(getMonth(today));
   const earnings = calculateEarnings(
     useRecords(data => data.shifts),
@@ -38,22 +40,19 @@ export function MonthTotals() {
     {
       label: 'Earned',
       amountPence: earnings.earnedPence,
-      detail:
-        earnings.unworkedPence > 0
-          ? `${formatPence(earnings.unworkedPence)} still to work`
-          : `${formatCount(earnings.shiftCount, 'shift')} this month`,
+      detail: earnings.unworkedPence > 0 ? `${formatPence(earnings.unworkedPence)} to work` : `In ${monthName}`,
       onPress: () => openTab({ screen: 'Finance' }),
     },
     {
       label: 'Outstanding',
       amountPence: outstanding.totalPence,
-      detail: `${formatCount(outstanding.invoiceCount, 'invoice')} unpaid`,
+      detail: formatCount(outstanding.invoiceCount, 'invoice'),
       onPress: () => navigation.navigate('Debts'),
     },
     {
       label: 'Paid',
       amountPence: paid.totalPence,
-      detail: `${formatCount(paid.invoiceCount, 'invoice')} this month`,
+      detail: `In ${monthName}`,
       onPress: () => openTab({ screen: 'Invoices', params: { filter: 'paid' } }),
     },
   ].map(total => ({

@@ -11,10 +11,11 @@ interface Props extends ViewProps {
 
 /** Lays out its children vertically. */
 export function Stack({ gap = 'md', align, justify, fill, style, ...viewProps }: Props) {
+  const gapSize = gap === 'none' ? 0 : spacing[gap];
   return (
     <View
       style={[
-        { gap: gap === 'none' ? 0 : spacing[gap], alignItems: align, justifyContent: justify },
+        { rowGap: gapSize, columnGap: gapSize, alignItems: align, justifyContent: justify },
         fill && styles.fill,
         style,
       ]}
