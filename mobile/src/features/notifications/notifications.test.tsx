@@ -13,8 +13,8 @@ const SETTINGS_PATH = '/settings/notifications';
 const TOMORROWS_SHIFT = createTestShift({ id: 'shift-1', date: '2027-01-11' });
 
 function expectScheduledPaths(app: TestApp, expectedPaths: string[]) {
-  const { mock } = jest.mocked(app.services.notifications!.replaceSchedule);
-  return waitFor(() => expect(mock.lastCall?.[0].map(({ path }) => path)).toEqual(expectedPaths));
+  const mockReplaceSchedule = jest.mocked(app.services.notifications!.replaceSchedule);
+  return waitFor(() => expect(mockReplaceSchedule.mock.lastCall?.[0].map(({ path }) => path)).toEqual(expectedPaths));
 }
 
 function returnToApp() {
@@ -44,7 +44,7 @@ describe('the schedule', () => {
     const app = await renderApp({ records: { shifts: [TOMORROWS_SHIFT] } });
     await expectScheduledPaths(app, ['/shift/shift-1']);
 
-    app.server.writeAsAdmin({ shifts: [{ ...TOMORROWS_SHIFT, cancelled: true, updatedAt: 1 }] });
+    app.server.writeAsAdmin([{ kind: 'shifts', record: { ...TOMORROWS_SHIFT, cancelled: true, updatedAt: 1 } }]);
     await returnToApp();
 
     await expectScheduledPaths(app, []);
