@@ -2,10 +2,10 @@ import ImageResizer from '@bam.tech/react-native-image-resizer';
 import { Platform } from 'react-native';
 import { launchCamera, launchImageLibrary } from 'react-native-image-picker';
 import { check, PERMISSIONS, request } from 'react-native-permissions';
+import { RECEIPT_MAX_SIDE_PIXELS } from '../services/receiptImage';
 import type { ImagePicker } from '../services/types';
 import { consumeFile, deletePath } from './files';
 
-const MAX_SIDE_PIXELS = 1600;
 const JPEG_QUALITY = 80;
 
 /** The resizer applies the EXIF orientation to the pixels, and copies no metadata unless `keepMeta` is true. */
@@ -15,8 +15,8 @@ async function convertToReceiptJpeg(uri: string): Promise<Uint8Array> {
   const keepMeta = false;
   const resizedImage = await ImageResizer.createResizedImage(
     uri,
-    MAX_SIDE_PIXELS,
-    MAX_SIDE_PIXELS,
+    RECEIPT_MAX_SIDE_PIXELS,
+    RECEIPT_MAX_SIDE_PIXELS,
     'JPEG',
     JPEG_QUALITY,
     extraRotation,

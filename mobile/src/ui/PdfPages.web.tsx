@@ -2,6 +2,8 @@ import { shadows, spacing } from '@locumfolio/theme';
 import { useEffect, useRef } from 'react';
 import { PAGE_GAP, type PdfPagesProps } from './pdfPagesProps';
 
+/** Small print is illegible when drawn at one pixel per point, so it is drawn larger and scaled down. */
+const MIN_PIXEL_RATIO = 2;
 const CONTAINER_STYLE = { display: 'grid', gap: PAGE_GAP };
 const CANVAS_STYLE = { width: '100%', borderRadius: `${spacing.sm}px`, boxShadow: shadows.raised };
 
@@ -13,7 +15,8 @@ export function PdfPages({ bytes, width, onLoad, onError }: PdfPagesProps) {
     const controller = new AbortController();
     async function showPages() {
       const { drawPdfPages } = await import('./drawPdfPages.web');
-      const canvases = await drawPdfPages(bytes, width * window.devicePixelRatio, controller.signal);
+      const pixelWidth = width * Math.max(window.devicePixelRatio, MIN_PIXEL_RATIO);
+      const canvases = await drawPdfPages(bytes, pixelWidth, controller.signal);
       for (const canvas of canvases) Object.assign(canvas.style, CANVAS_STYLE);
       containerRef.current?.replaceChildren(...canvases);
       onLoad(canvases.length);

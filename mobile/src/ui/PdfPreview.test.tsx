@@ -1,8 +1,10 @@
+import { createTestAccount } from '@locumfolio/domain/testing';
 import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import ReactNativeBlobUtil from 'react-native-blob-util';
 import Pdf from 'react-native-pdf';
 import { ServicesContext } from '../services/ServicesContext';
-import type { PdfService, Services } from '../services/types';
+import type { PdfService } from '../services/types';
+import { createTestServices } from '../testing/createTestServices';
 import { PdfPreview } from './PdfPreview';
 import { usePdf } from './usePdf';
 
@@ -13,7 +15,7 @@ function Preview({ html }: { html: string }) {
 }
 
 async function renderPreview(createPdf: PdfService['createPdf'] = async () => PDF_BYTES) {
-  const services = { pdf: { createPdf } } as Services;
+  const { services } = createTestServices(createTestAccount(), { pdf: { createPdf } });
   render(<Preview html="first" />, {
     wrapper: ({ children }) => <ServicesContext value={services}>{children}</ServicesContext>,
   });

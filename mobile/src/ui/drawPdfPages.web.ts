@@ -5,11 +5,8 @@ import workerUrl from 'pdfjs-dist/legacy/build/pdf.worker.min.mjs?url';
 GlobalWorkerOptions.workerSrc = workerUrl;
 const worker = new PDFWorker();
 
-/** Small text is illegible below this width, so narrower previews are drawn larger and scaled down. */
-const MIN_PIXEL_WIDTH = 720;
-
 async function drawPage(page: PDFPageProxy, pixelWidth: number): Promise<HTMLCanvasElement> {
-  const scale = Math.max(pixelWidth, MIN_PIXEL_WIDTH) / page.getViewport({ scale: 1 }).width;
+  const scale = pixelWidth / page.getViewport({ scale: 1 }).width;
   const viewport = page.getViewport({ scale });
   const canvas = Object.assign(document.createElement('canvas'), { width: viewport.width, height: viewport.height });
   await page.render({ canvas, viewport }).promise;

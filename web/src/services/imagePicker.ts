@@ -1,15 +1,15 @@
+import { RECEIPT_MAX_SIDE_PIXELS } from '@locumfolio/mobile/src/services/receiptImage';
 import type { ImagePicker } from '@locumfolio/mobile/src/services/types';
 import { lightPalette } from '@locumfolio/theme';
 import { isTouchDevice } from './isTouchDevice';
 import { openFileDialog } from './openFileDialog';
 
-const MAX_SIDE_PIXELS = 1600;
 const JPEG_QUALITY = 0.8;
 
 /** Decoding applies the EXIF orientation, and encoding from a canvas writes none of the original metadata. */
 async function convertToReceiptJpeg(image: Blob): Promise<Uint8Array> {
   const bitmap = await createImageBitmap(image);
-  const scale = Math.min(1, MAX_SIDE_PIXELS / Math.max(bitmap.width, bitmap.height));
+  const scale = Math.min(1, RECEIPT_MAX_SIDE_PIXELS / Math.max(bitmap.width, bitmap.height));
   const scaleLength = (length: number) => Math.max(1, Math.round(length * scale));
   const canvas = new OffscreenCanvas(scaleLength(bitmap.width), scaleLength(bitmap.height));
   const context = canvas.getContext('2d');

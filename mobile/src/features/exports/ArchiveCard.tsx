@@ -8,7 +8,7 @@ import {
 } from '@locumfolio/domain';
 import { MISSING_RECEIPTS_PATH } from '@locumfolio/formats';
 import FolderArchive from 'lucide-react-native/icons/folder-archive';
-import { Button, Card, Notice, ProgressBar, Stack, Text, usePalette } from '../../ui';
+import { Button, Card, Notice, ProgressBar, Row, Stack, Text } from '../../ui';
 import { useArchiveExport } from './useArchiveExport';
 
 const LISTED_RECEIPT_LIMIT = 5;
@@ -28,7 +28,6 @@ function MissingReceiptsNotice({ expenses }: { expenses: readonly Expense[] }) {
 }
 
 export function ArchiveCard({ range }: { range: DateRange }) {
-  const palette = usePalette();
   const { state, startExport, cancelExport } = useArchiveExport();
   return (
     <>
@@ -45,24 +44,36 @@ export function ArchiveCard({ range }: { range: DateRange }) {
             log and any pension summary.
           </Text>
         </Stack>
-        {state.stage === 'writing' && (
-          <Stack gap="xs">
-            <ProgressBar
-              label="Export progress"
-              fraction={state.completedCount / state.fileCount}
-              color={palette.accent}
-            />
-            <Text variant="caption" color="textInverseSecondary">
-              {state.completedCount} of {formatCount(state.fileCount, 'file')} added. Keep this screen open.
-            </Text>
-          </Stack>
-        )}
-        {state.stage === 'writing' ? (
-          <Button label="Cancel export" variant="overlay" onPress={cancelExport} />
-        ) : (
-          <Button label="Export ZIP" variant="accent" icon={FolderArchive} onPress={() => startExport(range)} />
-        )}
+        <Button
+          label="Export ZIP"
+          variant="accent"
+          icon={FolderArchive}
+          isLoading={state.stage === 'writing'}
+          onPress={() => startExport(range)}
+        />
       </Card>
+      {state.stage === 'writing' && (
+        <Card>
+          <Row>
+            <Stack fill gap="none">
+              <Text variant="bodyStrong">
+                {state.completedCount} of {formatCount(state.fileCount, 'file')} added
+              </Text>
+              <Text variant="caption" color="textSecondary">
+                Keep this screen open.
+              </Text>
+            </Stack>
+            <Button
+              label="Cancel"
+              accessibilityLabel="Cancel export"
+              variant="neutral"
+              size="small"
+              onPress={cancelExport}
+            />
+          </Row>
+          <ProgressBar label="Export progress" fraction={state.completedCount / state.fileCount} />
+        </Card>
+      )}
       {state.stage === 'failed' && (
         <Notice
           tone="danger"

@@ -31,10 +31,6 @@ async function renderExports({ receiptCount = 0, query = '', services = {} as Se
   };
 }
 
-function silenceConsoleErrors() {
-  jest.spyOn(console, 'error').mockImplementationOnce(() => {});
-}
-
 describe('the date range', () => {
   it('starts as this tax year', async () => {
     const { getSharedFile } = await renderExports();
@@ -77,10 +73,9 @@ describe('a single file', () => {
 
   it('reports a failure', async () => {
     await renderExports({ services: { pdf: { createPdf: () => Promise.reject(new Error('Disk full')) } } });
-    silenceConsoleErrors();
     await pressButton(/Summary PDF/);
 
-    expect(await screen.findByText(/Couldn’t create the file/)).toBeOnTheScreen();
+    expect(await screen.findByText(/Couldn’t share the file/)).toBeOnTheScreen();
   });
 });
 
@@ -134,7 +129,7 @@ describe('the ZIP', () => {
 
   it('reports a failure instead of sharing a partial file', async () => {
     const app = await renderExports({ services: { pdf: { createPdf: () => Promise.reject(new Error('Disk full')) } } });
-    silenceConsoleErrors();
+    jest.spyOn(console, 'error').mockImplementationOnce(() => {});
     await pressButton('Export ZIP');
 
     expect(await screen.findByText('Couldn’t create the ZIP')).toBeOnTheScreen();

@@ -17,7 +17,7 @@ import { describeFormB } from './describeFormB';
 import { FormBNotices } from './FormBNotices';
 import { FormBRows } from './FormBRows';
 import { FormBStatusPill } from './FormBStatusPill';
-import { useShareFile } from './useShareFile';
+import { useShareFile } from '../exports/useShareFile';
 
 interface Props {
   formB: FormB;

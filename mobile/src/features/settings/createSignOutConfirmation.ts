@@ -27,9 +27,9 @@ export function createSignOutConfirmation({ changeCount, uploadCount, conflictCo
     title: 'Sign out and lose work?',
     message: [
       'Signing out removes your records from this device. These exist nowhere else, and will be lost for good:',
-      ...losses.map(loss => `• ${loss}`),
+      losses.map(loss => `• ${loss}`).join('\n'),
       'To keep them, stay signed in and open Sync while you’re online.',
-    ].join('\n'),
+    ].join('\n\n'),
     confirmLabel: 'Sign out anyway',
     cancelLabel: 'Stay signed in',
     isDestructive: true,

@@ -11,7 +11,7 @@ import Download from 'lucide-react-native/icons/download';
 import { useMemo } from 'react';
 import { useAccountData, useToday } from '../../store';
 import { Button, ListRow, RowGroup, SectionHeader, StatusPill, Text } from '../../ui';
-import { useShareFile } from '../pension/useShareFile';
+import { useShareFile } from '../exports/useShareFile';
 
 function PeriodStatusPill({ period, today }: { period: MtdPeriod; today: IsoDate }) {
   const dueDateText = formatDate(period.dueDate, 'dayMonth');

@@ -13,7 +13,7 @@ import { useAppNavigation, type ScreenProps } from '../../navigation';
 import { useAccountData, useToday } from '../../store';
 import { Columns, IconButton, Notice, Page, PeriodStepper, Stack } from '../../ui';
 import { SummaryCard } from '../pension/SummaryCard';
-import { useShareFile } from '../pension/useShareFile';
+import { useShareFile } from '../exports/useShareFile';
 import { EstimateSection } from './EstimateSection';
 import { MtdSection } from './MtdSection';
 import { PensionPaidSection } from './PensionPaidSection';

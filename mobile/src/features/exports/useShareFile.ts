@@ -9,7 +9,8 @@ export function useShareFile() {
 
   async function shareFile(name: string, mimeType: string, bytes: Uint8Array | Promise<Uint8Array>) {
     try {
-      await sharing.shareFiles([{ name, mimeType, bytes: await bytes }]);
+      const outcome = await sharing.shareFiles([{ name, mimeType, bytes: await bytes }]);
+      if (outcome === 'shared') showToast({ message: 'File exported' });
     } catch {
       showToast({ message: 'Couldn’t share the file. Try again.', tone: 'danger' });
     }
