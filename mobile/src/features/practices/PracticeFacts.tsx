@@ -66,9 +66,9 @@ export function PracticeTermsCard({ practice }: { practice: Practice }) {
       {terms
         .filter(term => term.value)
         .map(({ label, value }) => (
-          <Row key={label} accessible align="flex-start">
+          <Row key={label} accessible wrap gap="xs" justify="space-between">
             <Text color="textSecondary">{label}</Text>
-            <Text selectable variant="bodyStrong" align="right" style={styles.termValue}>
+            <Text selectable variant="bodyStrong" style={styles.termValue}>
               {value}
             </Text>
           </Row>
@@ -80,5 +80,5 @@ export function PracticeTermsCard({ practice }: { practice: Practice }) {
 const styles = StyleSheet.create({
   statistics: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.lg },
   statistic: { flexGrow: 1, flexBasis: '45%' },
-  termValue: { flex: 1, minWidth: 0 },
+  termValue: { maxWidth: '100%' },
 });

@@ -1,7 +1,5 @@
 import {
   addMonths,
-  formatCount,
-  formatDate,
   formatMonth,
   getMonth,
   groupShifts,
@@ -11,63 +9,14 @@ import {
   type IsoMonth,
   type Shift,
 } from '@locumfolio/domain';
-import { radii, sizes, spacing } from '@locumfolio/theme';
+import { spacing } from '@locumfolio/theme';
 import { useMemo } from 'react';
-import { View } from 'react-native';
-import { useRecords, useToday } from '../../store';
-import { Card, createStyles, getPracticeColors, PeriodStepper, PressableRow, Text, usePalette } from '../../ui';
+import { StyleSheet, View } from 'react-native';
+import { Card, PeriodStepper, Text, useIsWide } from '../../ui';
+import { CalendarDay } from './CalendarDay';
 import { formatMonthSummary } from './shiftLabels';
 
 const WEEKDAY_INITIALS = ['M', 'T', 'W', 'T', 'F', 'S', 'S'];
-const MAX_MARKER_COUNT = 3;
-
-interface DayProps {
-  date: IsoDate;
-  shifts: readonly Shift[];
-  role: 'radio' | 'checkbox';
-  isSelected: boolean;
-  onPress: (date: IsoDate) => void;
-}
-
-function CalendarDay({ date, shifts, role, isSelected, onPress }: DayProps) {
-  const styles = useStyles();
-  const palette = usePalette();
-  const practices = useRecords(data => data.practices);
-  const isToday = useToday() === date;
-  const activeShifts = shifts.filter(shift => !shift.cancelled);
-  const labelParts = [formatDate(date, 'longWeekdayDayMonth')];
-  if (isToday) labelParts.push('today');
-  if (activeShifts.length > 0) labelParts.push(formatCount(activeShifts.length, 'shift'));
-
-  function getMarkerColor(shift: Shift): string {
-    if (isSelected) return palette.onPrimary;
-    return getPracticeColors(palette, practices.get(shift.practiceId)?.colorIndex ?? -1).marker;
-  }
-
-  const unselectedColor = isToday ? 'primary' : 'text';
-  return (
-    <PressableRow
-      role={role}
-      aria-checked={isSelected}
-      aria-label={labelParts.join(', ')}
-      onPress={() => onPress(date)}
-      style={[styles.cell, styles.day, isToday && styles.today, isSelected && styles.selectedDay]}
-    >
-      <Text
-        variant={isSelected || isToday ? 'bodyStrong' : 'body'}
-        color={isSelected ? 'onPrimary' : unselectedColor}
-        maxFontSizeMultiplier={1.5}
-      >
-        {Number(date.slice(-2))}
-      </Text>
-      <View style={styles.markers}>
-        {activeShifts.slice(0, MAX_MARKER_COUNT).map(shift => (
-          <View key={shift.id} style={[styles.marker, { backgroundColor: getMarkerColor(shift) }]} />
-        ))}
-      </View>
-    </PressableRow>
-  );
-}
 
 interface Props {
   month: IsoMonth;
@@ -81,7 +30,7 @@ interface Props {
 
 /** A month grid with a marker in its practice's colour for each shift. */
 export function MonthCalendar({ month, onMonthChange, shifts, selectedDates, isMultiSelect, onPressDate }: Props) {
-  const styles = useStyles();
+  const isWide = useIsWide();
   const monthShifts = useMemo(() => shifts.filter(shift => getMonth(shift.date) === month), [shifts, month]);
   const shiftsByDate = groupShifts(monthShifts, shift => shift.date);
   return (
@@ -112,6 +61,7 @@ export function MonthCalendar({ month, onMonthChange, shifts, selectedDates, isM
                   shifts={shiftsByDate.get(date) ?? []}
                   role={isMultiSelect ? 'checkbox' : 'radio'}
                   isSelected={selectedDates.includes(date)}
+                  hasLabels={isWide && !isMultiSelect}
                   onPress={onPressDate}
                 />
               ),
@@ -123,19 +73,8 @@ export function MonthCalendar({ month, onMonthChange, shifts, selectedDates, isM
   );
 }
 
-const useStyles = createStyles(palette => ({
+const styles = StyleSheet.create({
   card: { padding: spacing.sm, gap: spacing.xs },
   week: { flexDirection: 'row', gap: 2, marginBottom: 2 },
   cell: { flex: 1 },
-  day: {
-    minHeight: sizes.touchTarget,
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: 2,
-    borderRadius: radii.tile,
-  },
-  today: { backgroundColor: palette.primaryContainer },
-  selectedDay: { backgroundColor: palette.primary },
-  markers: { flexDirection: 'row', gap: 3, height: 6 },
-  marker: { width: 6, height: 6, borderRadius: radii.pill },
-}));
+});

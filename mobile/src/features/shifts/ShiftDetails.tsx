@@ -12,7 +12,7 @@ import {
 } from '@locumfolio/domain';
 import { useAppNavigation, useRecordNavigation } from '../../navigation';
 import { useDispatch, useRecords } from '../../store';
-import { AmountRow, Button, Card, Divider, Notice, Page, Stack, StatusPill, Text, useFeedback } from '../../ui';
+import { AmountRow, Button, Card, Notice, Page, Stack, StatusPill, Text, useFeedback } from '../../ui';
 import { EXTRA_KIND_LABELS, getShiftPill } from './shiftLabels';
 import { ShiftMenu } from './ShiftMenu';
 
@@ -40,7 +40,6 @@ function ShiftAmounts({ shift }: { shift: Shift }) {
       {shift.extras.map(({ id, description, kind, amountPence }) => (
         <AmountRow key={id} label={description} detail={EXTRA_KIND_LABELS[kind]} amountPence={amountPence} />
       ))}
-      <Divider />
       <AmountRow isTotal label="Total" amountPence={getShiftTotalPence(shift)} />
     </>
   );

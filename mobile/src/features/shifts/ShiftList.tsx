@@ -7,13 +7,17 @@ import {
   type MonthSummary,
   type Shift,
 } from '@locumfolio/domain';
-import { spacing } from '@locumfolio/theme';
+import { spacing, typography } from '@locumfolio/theme';
 import type { ListRenderItemInfo } from '@shopify/flash-list';
 import { useCallback, useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { CardSegment, createStyles, List, Row, Text, usePageGutter } from '../../ui';
 import { formatMonthSummary } from './shiftLabels';
 import { ShiftRow } from './ShiftRow';
 import { useOpenShift } from './useOpenShift';
+
+const HEADING_HEIGHT = spacing.lg + typography.subheading.lineHeight + spacing.sm;
+// Keeps the first row clear of the sticky heading.
+const INITIAL_SCROLL_PARAMS = { viewOffset: -HEADING_HEIGHT };
 
 function MonthHeading({ summary, isStuck }: { summary: MonthSummary; isStuck: boolean }) {
   const styles = useStyles();
@@ -83,6 +87,7 @@ export function ShiftList({ shifts, initialDate, header, emptyState }: Props) {
       getItemType={getItemKind}
       stickyHeaderIndices={header ? undefined : headingIndexes}
       initialScrollIndex={startIndex > 0 ? startIndex : undefined}
+      initialScrollIndexParams={INITIAL_SCROLL_PARAMS}
       header={header}
       ListEmptyComponent={emptyState}
     />

@@ -2,7 +2,7 @@ import { formatDate, formatPence, getShiftTotalPence, type Shift } from '@locumf
 import { radii, spacing } from '@locumfolio/theme';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useIsFlagged, useRecords } from '../../store';
+import { useIsFlagged, useRecords, useToday } from '../../store';
 import { getPracticeColors, PressableRow, StatusPill, Text, usePalette } from '../../ui';
 import { formatShiftSummary, getShiftPill } from './shiftLabels';
 
@@ -15,6 +15,7 @@ interface Props {
 export const ShiftRow = memo(function ShiftRow({ shift, onPress }: Props) {
   const practice = useRecords(data => data.practices.get(shift.practiceId));
   const isFlagged = useIsFlagged(shift.id);
+  const isToday = useToday() === shift.date;
   const { marker } = getPracticeColors(usePalette(), practice?.colorIndex ?? -1);
   const practiceName = practice?.name ?? 'Unknown practice';
   const pill = isFlagged ? { label: 'Not synced', tone: 'warning' as const } : getShiftPill(shift);
@@ -30,10 +31,12 @@ export const ShiftRow = memo(function ShiftRow({ shift, onPress }: Props) {
     >
       <View style={[styles.marker, { backgroundColor: marker }]} />
       <View style={styles.date}>
-        <Text variant="overline" color="textSecondary">
+        <Text variant="overline" color={isToday ? 'primary' : 'textSecondary'}>
           {weekday}
         </Text>
-        <Text variant="subheading">{day}</Text>
+        <Text variant="subheading" color={isToday ? 'primary' : 'text'}>
+          {day}
+        </Text>
       </View>
       <View style={styles.text}>
         <Text variant="bodyStrong" color={shift.cancelled ? 'textSecondary' : 'text'} numberOfLines={2}>

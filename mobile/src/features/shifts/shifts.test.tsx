@@ -94,6 +94,16 @@ describe('adding a shift', () => {
     expect(app.listShifts()).toHaveLength(expectedCount);
   });
 
+  it('claims unbilled miles for tax', async () => {
+    const app = await openApp('/shift');
+    await pressControl('switch', 'Mileage');
+    await pressButton(/Miles and tax/);
+    await typeText('Round trip', '8.7');
+    await pressControl('switch', 'Claim miles for tax');
+    await pressButton('Save shift');
+    expect(app.listShifts()).toMatchObject([{ mileagePence: 0, roundTripMiles: 8.7, claimTaxMileage: true }]);
+  });
+
   it('saves an extra', async () => {
     const app = await openApp('/shift');
     await pressButton('Add an extra');
@@ -267,6 +277,14 @@ describe('the Shifts tab', () => {
     await pressButton('Add shift');
     await pressButton('Save shift');
     expect(app.listShifts()[1].date).toBe('2027-01-20');
+  });
+
+  it('shows the day of a shift that was just saved', async () => {
+    await openApp('/shifts?view=calendar', { shifts: [createTestShift()] });
+    await pressButton('Add shift');
+    await pickDate('Date', '2027-03-02');
+    await pressButton('Save shift');
+    expect(await screen.findByRole('radio', { name: 'Tuesday 2 March, 1 shift' })).toBeChecked();
   });
 
   it('shares the diary as a calendar file', async () => {

@@ -47,8 +47,7 @@ export function findDiaryStartIndex(items: readonly DiaryItem[], today: IsoDate)
   const upcomingIndexes = items.flatMap((item, index) =>
     item.kind === 'shift' && item.shift.date >= today ? index : [],
   );
-  // One item earlier, because the sticky month heading covers the top row.
-  return (upcomingIndexes.at(-UPCOMING_SHIFTS_IN_VIEW) ?? 1) - 1;
+  return upcomingIndexes.length > UPCOMING_SHIFTS_IN_VIEW ? (upcomingIndexes.at(-UPCOMING_SHIFTS_IN_VIEW) ?? 0) : 0;
 }
 
 /** Returns the weeks of `month` from Monday to Sunday, with null for the days of other months. */

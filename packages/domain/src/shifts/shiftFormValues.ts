@@ -1,5 +1,6 @@
 import type { IsoDate } from '../core/dates';
 import { formatPenceAsDecimal } from '../core/money';
+import { convertTimeToMinutes } from '../core/times';
 import type { AccountData } from '../records/accountData';
 import type { Practice } from '../records/practice';
 import type { RateType, Shift } from '../records/shift';
@@ -16,6 +17,7 @@ import { formatTimeRange, type TimeRange } from './duration';
 import type { ShiftFormValues } from './shiftForm';
 
 const USUAL_PRESET_COUNT = 2;
+const SIMILAR_TIME_MINUTES = 60;
 
 export interface TimePreset extends TimeRange {
   label: string;
@@ -28,7 +30,13 @@ const STANDARD_PRESETS: TimePreset[] = [
   { label: 'All day', start: '09:00', end: '18:00' },
 ];
 
-/** Returns the practice's usual times, then the standard ones that start or end differently from all of those. */
+function areSimilar(left: TimeRange, right: TimeRange): boolean {
+  return (['start', 'end'] as const).every(
+    bound => Math.abs(convertTimeToMinutes(left[bound]) - convertTimeToMinutes(right[bound])) <= SIMILAR_TIME_MINUTES,
+  );
+}
+
+/** Returns the practice's usual times, then the standard ones that none of those resembles. */
 export function listTimePresets(data: AccountData, practiceId: string): TimePreset[] {
   const usualPresets = listUsualPatterns(data, practiceId)
     .slice(0, USUAL_PRESET_COUNT)
@@ -37,8 +45,8 @@ export function listTimePresets(data: AccountData, practiceId: string): TimePres
       start,
       end,
     }));
-  const usualRanges = usualPresets.map(formatTimeRange);
-  return [...usualPresets, ...STANDARD_PRESETS.filter(preset => !usualRanges.includes(formatTimeRange(preset)))];
+  const standardPresets = STANDARD_PRESETS.filter(preset => !usualPresets.some(usual => areSimilar(usual, preset)));
+  return [...usualPresets, ...standardPresets];
 }
 
 export function getDefaultRateText(data: AccountData, practice: Practice, rateType: RateType): string {
