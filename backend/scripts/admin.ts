@@ -4,16 +4,16 @@ import { initializeApp } from 'firebase-admin/app';
 import { getAuth } from 'firebase-admin/auth';
 import { getFirestore } from 'firebase-admin/firestore';
 import * as z from 'zod';
-import { renewEpochs } from '../src/accounts/renewEpochs';
+import { finishRestore } from '../src/accounts/finishRestore';
 import { setEntitlement } from '../src/accounts/setEntitlement';
 
 const USAGE = `Usage: GCLOUD_PROJECT=PROJECT_ID npm run admin -w @locumfolio/backend -- COMMAND
   set-entitlement EMAIL pro|free
-  renew-epochs`;
+  finish-restore`;
 
 const commandSchema = z.union([
   z.tuple([z.literal('set-entitlement'), emailInput, profileSchema.shape.entitlement]),
-  z.tuple([z.literal('renew-epochs')]),
+  z.tuple([z.literal('finish-restore')]),
 ]);
 
 async function runCommand(): Promise<string> {
@@ -22,7 +22,10 @@ async function runCommand(): Promise<string> {
   if (!projectId || !command) throw new Error(USAGE);
   initializeApp({ projectId });
 
-  if (command[0] === 'renew-epochs') return `Renewed the epoch of ${await renewEpochs(getFirestore())} accounts.`;
+  if (command[0] === 'finish-restore') {
+    const { accountCount, deletedCount } = await finishRestore(getAuth(), getFirestore());
+    return `Renewed the epoch of ${accountCount} accounts, and marked ${deletedCount} as deleted again.`;
+  }
   const [, email, entitlement] = command;
   const { uid } = await getAuth().getUserByEmail(email);
   await setEntitlement(getFirestore(), uid, entitlement);

@@ -23,7 +23,6 @@ function selectCommands(args: string[]): string[][] {
 async function runTests(): Promise<number> {
   const args = process.argv.slice(2);
   if (!PROJECTS_WITHOUT_BACKEND.includes(args[0] ?? '')) {
-    console.log('Starting the Firebase emulators…');
     await startBackend({ portOffset: readPortOffset(DEFAULT_PORT_OFFSET) });
   }
 

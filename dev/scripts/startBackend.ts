@@ -67,6 +67,7 @@ export async function startBackend({ portOffset, dataDirectory }: BackendOptions
   assertCommandsInstalled();
   await assertPortsFree(omit(ports, ['web', 'metro']));
 
+  console.log('Starting the Firebase emulators, which takes about half a minute…');
   const projectDirectory = join(REPOSITORY_ROOT, 'dev/.cache', `backend-${portOffset}`);
   await writeFirebaseProject(projectDirectory, ports);
   const args = ['emulators:start', '--only', 'auth,firestore,functions', '--project', DEV_PROJECT_ID];

@@ -19,7 +19,6 @@ async function startDev(): Promise<number> {
   const getUrl = (port: number) => `http://${DEV_HOST}:${port}`;
   await assertPortsFree(pick(ports, ['web', 'metro']));
 
-  console.log('Starting the Firebase emulators, which takes about half a minute…');
   const backend = await startBackend({ portOffset, dataDirectory: join(REPOSITORY_ROOT, 'dev/.data') });
   await seedDemoAccount();
 

@@ -132,13 +132,21 @@ describe('the admin script', () => {
     expect((await backend.getDocuments(userId).profile.get()).get('entitlement')).toBe('pro');
   });
 
-  it('renews each head’s epoch', async () => {
+  it('renews each head’s epoch after a restore', async () => {
     const head = await readHead(backend.firestore, userId);
-    await runAdminScript('renew-epochs');
+    await runAdminScript('finish-restore');
     expect(await readHead(backend.firestore, userId)).toEqual({
       ...head,
       epoch: expect.not.stringContaining(head!.epoch),
     });
+  });
+
+  it('marks a restored account without an auth record for erasure', async () => {
+    await backend.auth.deleteUser(userId);
+    await runAdminScript('finish-restore');
+    backend.clock.now = Date.now();
+    await backend.runDailyMaintenance();
+    expect(await readStoredData(userId)).toEqual(ERASED_DATA);
   });
 
   it('prints its usage for an unknown entitlement', async () => {

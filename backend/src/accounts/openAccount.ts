@@ -4,13 +4,13 @@ import type { BackendContext } from '../context';
 import { getAccountDocuments, readHead } from './accountDocuments';
 import { eraseAccount } from './deleteAccount';
 
-async function findUserId({ auth }: BackendContext, email: string): Promise<string | undefined> {
-  const { users } = await auth.getUsers([{ email }]);
-  return users[0]?.uid;
-}
-
-async function createUser({ auth }: BackendContext, email: string): Promise<string> {
-  return (await auth.createUser({ email, emailVerified: true })).uid;
+async function findVerifiedUserId({ auth }: BackendContext, email: string): Promise<string | null> {
+  const [user] = (await auth.getUsers([{ email }])).users;
+  if (!user) return null;
+  if (user.emailVerified) return user.uid;
+  // A client can claim an unverified address through Firebase Auth directly. Its owner must not share that account.
+  await auth.deleteUser(user.uid);
+  return null;
 }
 
 async function createInitialDocuments(context: BackendContext, userId: string, email: string): Promise<void> {
@@ -25,21 +25,25 @@ async function createInitialDocuments(context: BackendContext, userId: string, e
     .commit();
 }
 
-/** Returns the uid for a verified `email`, creating the account if it has none. */
+async function createAccount(context: BackendContext, email: string): Promise<string> {
+  const { uid } = await context.auth.createUser({ email, emailVerified: true });
+  await createInitialDocuments(context, uid, email);
+  return uid;
+}
+
+/** Returns the uid for an `email` whose owner has just proved it, creating the account if there is none. */
 export async function openAccount(context: BackendContext, email: string): Promise<string> {
-  const existingUserId = await findUserId(context, email);
-  if (existingUserId) {
-    const head = await readHead(context.firestore, existingUserId);
-    if (head?.deletedAt === null) return existingUserId;
-    if (head) {
-      // The deletion of this address's previous account was interrupted.
-      await eraseAccount(context, existingUserId);
-    } else {
-      // Anyone can register an unverified address with Firebase Auth directly, so its holder is not trusted.
-      await context.auth.deleteUser(existingUserId);
-    }
+  const userId = await findVerifiedUserId(context, email);
+  if (!userId) return createAccount(context, email);
+
+  const head = await readHead(context.firestore, userId);
+  if (!head) {
+    // The first sign-in was interrupted, or a restored backup predates it.
+    await createInitialDocuments(context, userId, email);
+  } else if (head.deletedAt !== null) {
+    // The account's deletion was interrupted.
+    await eraseAccount(context, userId);
+    return createAccount(context, email);
   }
-  const userId = await createUser(context, email);
-  await createInitialDocuments(context, userId, email);
   return userId;
 }

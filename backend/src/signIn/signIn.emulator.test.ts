@@ -134,6 +134,18 @@ describe('accounts', () => {
     expect((await profile.get()).get('name')).toBe('Dr Okafor');
   });
 
+  it('keeps the uid of a verified user whose documents are missing', async () => {
+    const { uid } = await backend.auth.createUser({ email: EMAIL, emailVerified: true });
+    await backend.signIn();
+    expect((await backend.getDocuments(uid).profile.get()).get('email')).toBe(EMAIL);
+  });
+
+  it('does not open an account that claims the address unverified', async () => {
+    const otherUserId = await backend.signIn('ben@example.com');
+    await backend.auth.updateUser(otherUserId, { email: EMAIL, emailVerified: false });
+    expect(await backend.signIn()).not.toBe(otherUserId);
+  });
+
   it('does not adopt an auth record that was registered without a code', async () => {
     const unverifiedUser = await backend.auth.createUser({ email: EMAIL, password: 'password' });
     expect(await backend.signIn()).not.toBe(unverifiedUser.uid);

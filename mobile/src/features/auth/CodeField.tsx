@@ -2,7 +2,7 @@ import { extractSignInCode, SIGN_IN_CODE_LENGTH } from '@locumfolio/domain';
 import { radii } from '@locumfolio/theme';
 import { range } from 'es-toolkit';
 import { useState, type Ref } from 'react';
-import { StyleSheet, View, type TextInput } from 'react-native';
+import { Platform, StyleSheet, View, type TextInput } from 'react-native';
 import { BaseInput, createStyles, FieldError, Row, Stack, Text } from '../../ui';
 
 const LABEL = 'Six-digit code';
@@ -43,7 +43,10 @@ export function CodeField({ ref, value, error, onChange, onSubmit }: Props) {
           value={value}
           inputMode="numeric"
           autoComplete="one-time-code"
+          autoCorrect={false}
           autoFocus
+          // Hiding the caret on Android also hides its Paste menu.
+          caretHidden={Platform.OS === 'web'}
           onChangeText={text => onChange(extractSignInCode(text))}
           onSubmitEditing={onSubmit}
           onFocus={() => setIsFocused(true)}
@@ -69,6 +72,6 @@ const useStyles = createStyles(palette => ({
   },
   invalidCell: { borderColor: palette.danger },
   focusedCell: { borderColor: palette.primary, boxShadow: `0 0 0 1px ${palette.primary}` },
-  // iOS sends no touches to a view whose opacity is below 0.01.
-  input: { width: '100%', opacity: 0.015 },
+  // Invisible but still tappable: iOS sends no touches to a view whose opacity is below 0.01.
+  input: Platform.OS === 'web' ? { width: '100%', color: 'transparent' } : { opacity: 0.015 },
 }));

@@ -59,7 +59,7 @@ export function CodeStep({ email, onChangeEmail }: Props) {
         </Text>
         <Text color="textSecondary">
           We’ve sent a code to <Text variant="bodyStrong">{email}</Text>. It works for {SIGN_IN_CODE_LIFETIME_MINUTES}{' '}
-          minutes. If you can’t see it, look in your junk folder.
+          minutes. Not there? Check your junk folder.
         </Text>
       </Stack>
       <CodeField

@@ -14,6 +14,7 @@ import {
   Row,
   RowGroup,
   Stack,
+  StatusPill,
   Text,
   useFeedback,
   useSchemaForm,
@@ -26,7 +27,7 @@ export function DeleteAccountScreen() {
   const navigation = useAppNavigation();
   const signOut = useSignOut();
   const { showToast } = useFeedback();
-  const { profile, shifts, invoices, expenses, practices } = useAccountData();
+  const { profile, shifts, invoices, expenses } = useAccountData();
   const form = useSchemaForm(accountDeletionFormSchema, { confirmation: '' });
   const { sendRequest, error, isRetryable } = useBackendRequest();
 
@@ -60,17 +61,23 @@ export function DeleteAccountScreen() {
           </Stack>
         </Row>
         <Text>
-          Your {formatCount(shifts.size, 'shift')}, {formatCount(invoices.size, 'invoice')},{' '}
-          {formatCount(expenses.size, 'expense')} and {formatCount(practices.size, 'practice')} will be erased from this
-          device and our servers, with your receipts, pension records and bank details.
+          Everything will be erased from this device and our servers, including your practices, receipts, pension
+          records and bank details.
         </Text>
-        <Text color="textSecondary">Sign out on your other devices first, so that no copy stays on them.</Text>
+        <Row wrap gap="sm">
+          <StatusPill tone="danger" label={formatCount(shifts.size, 'shift')} />
+          <StatusPill tone="danger" label={formatCount(invoices.size, 'invoice')} />
+          <StatusPill tone="danger" label={formatCount(expenses.size, 'expense')} />
+        </Row>
+        <Text variant="caption" color="textSecondary">
+          Sign out on your other devices first, so that no copy stays on them.
+        </Text>
       </Card>
       <RowGroup>
         <ListRow
           leading={<IconTile icon={FolderDown} />}
           title="Export everything first"
-          subtitle="One ZIP of your records, invoices and receipts. HMRC can ask for them years later."
+          subtitle="One ZIP of all your records. HMRC can ask for them years later."
           onPress={() => navigation.navigate('Exports', { period: 'allTime' })}
         />
       </RowGroup>

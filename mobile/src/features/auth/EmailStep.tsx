@@ -28,7 +28,7 @@ export function EmailStep({ initialEmail, onCodeSent }: Props) {
         <Text variant={isWide ? 'title' : 'heading'} role="heading">
           Sign in or sign up
         </Text>
-        <Text color="textSecondary">No password needed. We’ll e-mail you a six-digit code.</Text>
+        <Text color="textSecondary">No password. We’ll e-mail you a code.</Text>
       </Stack>
       <FormTextField
         form={form}

@@ -7,6 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAppNavigation } from '../../navigation';
 import { Button, createStyles, Stack, useIsWide } from '../../ui';
 import { KeyboardScrollView } from '../../ui/layout/keyboard';
+import { BackgroundRings } from './BackgroundRings';
 import { BrandPanel } from './BrandPanel';
 
 /** Keeps the button below the focused field above the keyboard too. */
@@ -28,8 +29,9 @@ export function SignInLayout({ hasIntroduction, children }: Props) {
   const insets = useSafeAreaInsets();
 
   return (
-    <View role="main" style={[styles.page, { paddingTop: insets.top }]}>
+    <View role="main" style={[styles.page, !isWide && { paddingTop: insets.top }]}>
       {isFocused && <StatusBar barStyle="light-content" />}
+      <BackgroundRings />
       <KeyboardScrollView
         footerHeight={SUBMIT_BUTTON_CLEARANCE}
         keyboardShouldPersistTaps="handled"
@@ -45,7 +47,7 @@ export function SignInLayout({ hasIntroduction, children }: Props) {
             { paddingBottom: insets.bottom + spacing.md },
           ]}
         >
-          <Stack style={styles.form}>
+          <Stack gap="sm" style={styles.form}>
             {children}
             <Button
               variant="text"
