@@ -1,9 +1,9 @@
 import { fileURLToPath } from 'node:url';
 import { defineConfig, mergeConfig, type UserConfig } from 'vite';
-import { createViteConfig } from '../../web/config/createViteConfig.ts';
-import { readPortOffset } from '../emulatorEnvironment.ts';
-import { DEV_HOST, getPorts } from '../ports.ts';
-import { getHostingHeaders } from './getHostingHeaders.ts';
+import { createViteConfig } from '../../web/config/createViteConfig';
+import { readPortOffset } from '../emulatorEnvironment';
+import { DEV_HOST, getPorts } from '../ports';
+import { getHostingHeaders } from '../getHostingHeaders';
 
 const portOffset = readPortOffset();
 const ports = getPorts(portOffset);

@@ -1,6 +1,6 @@
 import { normalizePath, type HtmlTagDescriptor, type Plugin } from 'vite';
 // Node loads this file, and it cannot load a workspace's TypeScript by package name.
-import { darkPalette, lightPalette, type Palette } from '../../packages/theme/src/colors.ts';
+import { darkPalette, lightPalette, type Palette } from '../../packages/theme/src/colors';
 
 function createColorSchemeTags(colorScheme: 'light' | 'dark', palette: Palette): HtmlTagDescriptor[] {
   const media = `(prefers-color-scheme: ${colorScheme})`;

@@ -2,8 +2,8 @@ import { fileURLToPath } from 'node:url';
 import type { UserConfig } from 'vite';
 import { VitePWA, type VitePWAOptions } from 'vite-plugin-pwa';
 import { rnw } from 'vite-plugin-rnw';
-import { lightPalette } from '../../packages/theme/src/colors.ts';
-import { createHtmlTagsPlugin } from './createHtmlTagsPlugin.ts';
+import { lightPalette } from '../../packages/theme/src/colors';
+import { createHtmlTagsPlugin } from './createHtmlTagsPlugin';
 
 const PWA_OPTIONS: Partial<VitePWAOptions> = {
   // A new version waits for the user's consent, because a reload would discard a half-filled form.

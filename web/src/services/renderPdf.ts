@@ -1,6 +1,6 @@
 import { PAGE_MARGIN_POINTS } from '@locumfolio/formats';
 import htmlToPdfmake from 'html-to-pdfmake';
-import pdfMake from 'pdfmake';
+import pdfMake, { type Content } from 'pdfmake';
 import boldFontUrl from 'pdfmake/fonts/Roboto/Roboto-Medium.ttf?url';
 import regularFontUrl from 'pdfmake/fonts/Roboto/Roboto-Regular.ttf?url';
 
@@ -14,7 +14,12 @@ pdfMake.setUrlResourceCaching(true);
 
 /** Lays out `html` on A4 pages. Importing this module loads pdfmake, so import it on demand. */
 export async function renderPdf(html: string): Promise<Uint8Array> {
-  const content = htmlToPdfmake(html, { tableAutoSize: true, removeExtraBlanks: true, ignoreStyles: ['font-family'] });
+  // html-to-pdfmake declares its nodes as untyped objects.
+  const content = htmlToPdfmake(html, {
+    tableAutoSize: true,
+    removeExtraBlanks: true,
+    ignoreStyles: ['font-family'],
+  }) as Content;
   const blob = await pdfMake.createPdf({ content, pageSize: 'A4', pageMargins: PAGE_MARGIN_POINTS }).getBlob();
   return new Uint8Array(await blob.arrayBuffer());
 }

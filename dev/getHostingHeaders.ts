@@ -1,5 +1,5 @@
 import { readFileSync } from 'node:fs';
-import { DEV_HOST, type Ports } from '../ports.ts';
+import { DEV_HOST, type Ports } from './ports';
 
 interface FirebaseJson {
   hosting: { headers: { source: string; headers: { key: string; value: string }[] }[] };
@@ -7,7 +7,7 @@ interface FirebaseJson {
 
 /** Returns the headers that Firebase Hosting sends with every path, with the emulators added to `connect-src`. */
 export function getHostingHeaders(ports: Ports): Record<string, string> {
-  const { hosting } = JSON.parse(readFileSync(new URL('../../firebase.json', import.meta.url), 'utf8')) as FirebaseJson;
+  const { hosting } = JSON.parse(readFileSync(new URL('../firebase.json', import.meta.url), 'utf8')) as FirebaseJson;
   const emulatorOrigins = [ports.auth, ports.firestore, ports.functions].map(port => `http://${DEV_HOST}:${port}`);
   return Object.fromEntries(
     hosting.headers
