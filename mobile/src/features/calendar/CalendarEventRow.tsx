@@ -6,7 +6,7 @@ import {
   type TimeRange,
 } from '@locumfolio/domain';
 import { spacing } from '@locumfolio/theme';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { CheckboxRow, Chip, FieldError, Row, Stack, Text, TimeInput } from '../../ui';
 
 interface Props {
@@ -44,12 +44,14 @@ export function CalendarEventRow({ row, isChecked, showsProblem, onCheck, onPick
       />
       {isChecked && (
         <Stack gap="xs" align="flex-start" style={styles.details}>
-          <Chip
-            label={practice?.name ?? 'Choose practice'}
-            isSelected={practice !== null}
-            opensPicker
-            onPress={onPickPractice}
-          />
+          <View style={styles.practice}>
+            <Chip
+              label={practice?.name ?? 'Choose practice'}
+              isSelected={practice !== null}
+              opensPicker
+              onPress={onPickPractice}
+            />
+          </View>
           {row.needsTimes && (
             <>
               <Text variant="caption" color="textSecondary">
@@ -80,6 +82,7 @@ export function CalendarEventRow({ row, isChecked, showsProblem, onCheck, onPick
 const CHECKBOX_WIDTH = 24;
 
 const styles = StyleSheet.create({
+  practice: { maxWidth: '100%' },
   details: {
     paddingLeft: spacing.lg + CHECKBOX_WIDTH + spacing.md,
     paddingRight: spacing.lg,

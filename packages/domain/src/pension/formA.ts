@@ -1,7 +1,7 @@
 import type { IsoDate } from '../core/dates';
-import type { AccountData } from '../records/accountData';
 import type { Invoice, InvoicePension } from '../records/invoice';
 import { usesLocumForms } from './pensionRates';
+import type { PensionRecords } from './pensionRecords';
 
 export interface FormA extends InvoicePension {
   /** Distinct and in order. */
@@ -14,7 +14,7 @@ export interface FormA extends InvoicePension {
  * Returns null unless `invoice` is pensioned in England or Wales and bills some work.
  * A membership number or practice code that was blank when the invoice was saved comes from the current records.
  */
-export function getFormA(data: AccountData, invoice: Invoice): FormA | null {
+export function getFormA(data: PensionRecords, invoice: Invoice): FormA | null {
   const { pension, lines } = invoice.snapshot;
   if (!pension || !usesLocumForms(pension.nation)) return null;
 

@@ -1,15 +1,14 @@
 import { groupBy, sumBy } from 'es-toolkit';
 import { formatMonth, type IsoDate, type IsoMonth } from '../core/dates';
-import { memoizeByReference } from '../core/memoizeByReference';
 import { calculatePercentagePence } from '../core/money';
 import { compareStrings } from '../core/text';
-import type { AccountData } from '../records/accountData';
 import type { Invoice } from '../records/invoice';
 import type { FormBRow } from '../records/pensionSubmission';
 import type { Profile } from '../records/profile';
 import { getFormA } from './formA';
 import { isPartPaid, listPendingRows } from './pendingRows';
 import { getFormBDueDate, getOldestPensionableDate, getPensionYear } from './pensionDates';
+import { memoizeByPensionRecords, type PensionRecords } from './pensionRecords';
 
 interface FormBContent {
   month: IsoMonth;
@@ -62,7 +61,7 @@ function getStatus(content: FormBContent): FormBStatus {
 }
 
 /** Returns one Form B for each month that has rows or a submission, oldest first. */
-export const listFormBs = memoizeByReference((data: AccountData): FormB[] => {
+export const listFormBs = memoizeByPensionRecords((data): readonly FormB[] => {
   const openContents = Object.entries(groupBy(listPendingRows(data), ({ month }) => month)).map(([month, items]) =>
     createOpenContent(
       data.profile,
@@ -90,7 +89,7 @@ export const listFormBs = memoizeByReference((data: AccountData): FormB[] => {
     });
 });
 
-export function findFormB(data: AccountData, month: IsoMonth): FormB | undefined {
+export function findFormB(data: PensionRecords, month: IsoMonth): FormB | undefined {
   return listFormBs(data).find(formB => formB.month === month);
 }
 
@@ -120,7 +119,7 @@ export function hasEarlierYearWork(formB: FormB): boolean {
 }
 
 /** Returns the pensioned invoices that have some money in, and join a Form B once the rest arrives. */
-export function listPartPaidPensionInvoices(data: AccountData): Invoice[] {
+export function listPartPaidPensionInvoices(data: PensionRecords): Invoice[] {
   return [...data.invoices.values()].filter(invoice => isPartPaid(invoice) && getFormA(data, invoice));
 }
 

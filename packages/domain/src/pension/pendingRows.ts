@@ -3,10 +3,10 @@ import { addMonths, getMonth, type IsoMonth } from '../core/dates';
 import { compareStrings } from '../core/text';
 import { convertToUkTime } from '../core/times';
 import { getInvoicePaidPence, isInvoiceUnpaid } from '../invoices/invoiceStatus';
-import type { AccountData } from '../records/accountData';
 import type { Invoice } from '../records/invoice';
 import type { FormBRow } from '../records/pensionSubmission';
 import { getFormA } from './formA';
+import { memoizeByPensionRecords, type PensionRecords } from './pensionRecords';
 
 export interface MonthlyRow {
   month: IsoMonth;
@@ -14,13 +14,13 @@ export interface MonthlyRow {
 }
 
 /** Follows reissues from `invoiceId` to the invoice that now bills the same work. */
-export function getCurrentInvoiceId(data: AccountData, invoiceId: string): string {
+export function getCurrentInvoiceId(data: PensionRecords, invoiceId: string): string {
   const replacementId = data.invoices.get(invoiceId)?.replacedByInvoiceId;
   return replacementId && data.invoices.has(replacementId) ? getCurrentInvoiceId(data, replacementId) : invoiceId;
 }
 
 /** Returns the rows of submitted forms, oldest first, keyed by the id of the invoice that now bills their work. */
-export function indexSubmittedRows(data: AccountData): Map<string, MonthlyRow[]> {
+export const indexSubmittedRows = memoizeByPensionRecords((data): ReadonlyMap<string, MonthlyRow[]> => {
   const index = new Map<string, MonthlyRow[]>();
   const submissions = [...data.pensionSubmissions.values()].sort((a, b) => compareStrings(a.month, b.month));
   for (const { month, rows } of submissions) {
@@ -30,13 +30,13 @@ export function indexSubmittedRows(data: AccountData): Map<string, MonthlyRow[]>
     }
   }
   return index;
-}
+});
 
 export function isPartPaid(invoice: Invoice): boolean {
   return isInvoiceUnpaid(invoice) && getInvoicePaidPence(invoice) > 0;
 }
 
-function createSettledRow(data: AccountData, invoice: Invoice): FormBRow | null {
+function createSettledRow(data: PensionRecords, invoice: Invoice): FormBRow | null {
   if (invoice.status !== 'paid' || !invoice.paidDate) return null;
   const formA = getFormA(data, invoice);
   if (!formA) return null;
@@ -55,14 +55,14 @@ function createSettledRow(data: AccountData, invoice: Invoice): FormBRow | null 
 }
 
 /** Returns the first unsubmitted month that follows `correctedMonth` and is not before the change to `invoice`. */
-function getAdjustmentMonth(data: AccountData, invoice: Invoice, correctedMonth: IsoMonth): IsoMonth {
+function getAdjustmentMonth(data: PensionRecords, invoice: Invoice, correctedMonth: IsoMonth): IsoMonth {
   const changeMonth = getMonth(convertToUkTime(invoice.updatedAt).date);
   let month = changeMonth > correctedMonth ? changeMonth : addMonths(correctedMonth, 1);
   while (data.pensionSubmissions.has(month)) month = addMonths(month, 1);
   return month;
 }
 
-function createFirstRow(data: AccountData, invoice: Invoice): MonthlyRow | null {
+function createFirstRow(data: PensionRecords, invoice: Invoice): MonthlyRow | null {
   const row = createSettledRow(data, invoice);
   if (!row) return null;
   const month = getMonth(row.paidDate);
@@ -70,7 +70,7 @@ function createFirstRow(data: AccountData, invoice: Invoice): MonthlyRow | null 
   return { month: getAdjustmentMonth(data, invoice, month), row: { ...row, isAdjustment: true } };
 }
 
-function createDifferenceRow(data: AccountData, invoice: Invoice, submittedRows: MonthlyRow[]): MonthlyRow | null {
+function createDifferenceRow(data: PensionRecords, invoice: Invoice, submittedRows: MonthlyRow[]): MonthlyRow | null {
   const lastSubmitted = submittedRows.at(-1);
   // A part-paid invoice, such as a reissue for a larger total, is corrected once, when it is settled.
   if (!lastSubmitted || isPartPaid(invoice)) return null;
@@ -92,7 +92,7 @@ function createDifferenceRow(data: AccountData, invoice: Invoice, submittedRows:
  * Returns the rows that no submitted form holds yet. Each is what an invoice should contribute less what has been
  * submitted for it and the invoices that it replaced, so no amount appears on two forms.
  */
-export function listPendingRows(data: AccountData): MonthlyRow[] {
+export function listPendingRows(data: PensionRecords): MonthlyRow[] {
   const submittedRowsByInvoiceId = indexSubmittedRows(data);
   return [...data.invoices.values()].flatMap(invoice => {
     const submittedRows = submittedRowsByInvoiceId.get(invoice.id);
