@@ -32,3 +32,8 @@ export function isSameVersion(left: SyncedRecord, right: SyncedRecord): boolean 
 export function hasSameContent(left: SyncedRecord, right: SyncedRecord): boolean {
   return isSameVersion(left, { ...right, updatedAt: left.updatedAt });
 }
+
+/** Returns the revision of an unsynced record. A new record over a tombstone keeps 0, which marks it as new. */
+export function getPendingRevision(record: SyncedRecord, serverVersion: SyncedRecord | undefined): number {
+  return !serverVersion || (serverVersion.deleted && record.revision === 0) ? 0 : serverVersion.revision;
+}

@@ -12,6 +12,7 @@ import {
 } from '../local/tables';
 import {
   attachKind,
+  getPendingRevision,
   getRecordKey,
   hasSameContent,
   isSameVersion,
@@ -102,7 +103,8 @@ export class MergeDraft {
 
     const isLocalVersion = local !== undefined && isSameVersion(record, local);
     const updatedAt = Math.max((local?.updatedAt ?? 0) + (isLocalVersion ? 0 : 1), (server?.updatedAt ?? 0) + 1);
-    if (!isUnaffected) recordTables[kind].set(record.id, { ...record, updatedAt, revision: server?.revision ?? 0 });
+    if (!isUnaffected)
+      recordTables[kind].set(record.id, { ...record, updatedAt, revision: getPendingRevision(record, server) });
     // The head has moved, so the server can no longer store a version that was sent before this pull.
     const nextEntry = {
       ...(entry ?? createOutboxEntry(kind, record.id, null)),

@@ -1,5 +1,5 @@
 import { deriveInvoiceStatus, getInvoicePaidPence, type Invoice, type IsoDate, type Payment } from '@locumfolio/domain';
-import { differenceBy } from 'es-toolkit';
+import { differenceBy, differenceWith, isEqual } from 'es-toolkit';
 import type { ConcurrentEdit } from './concurrentEdit';
 import type { MergeDraft } from './MergeDraft';
 import { mergeFields } from './rule1LatestEditWins';
@@ -13,7 +13,8 @@ function mergePayments(draft: MergeDraft, { local, remote }: ConcurrentEdit<Invo
   const payments = remote.payments.map(payment =>
     deletedIds.has(payment.id) ? { ...payment, deleted: true } : payment,
   );
-  const hasNewServerPayment = differenceBy(payments, local.payments, ({ id }) => id).some(payment => !payment.deleted);
+  // Compared whole, because two devices can give different parts of one bank credit the same id.
+  const hasNewServerPayment = differenceWith(payments, local.payments, isEqual).some(payment => !payment.deleted);
 
   for (const payment of differenceBy(local.payments, remote.payments, ({ id }) => id)) {
     const exceedsTotal = getInvoicePaidPence({ ...remote, payments }) + payment.amountPence > remote.totalPence;

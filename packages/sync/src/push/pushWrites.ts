@@ -1,7 +1,7 @@
 import type { LocalWrite, OutboxEntry } from '../local/localStore';
 import { findOutboxEntry, getMetadata, getPendingRecord, groupRecordsByKind, type Tables } from '../local/tables';
 import type { SyncCursor } from '../remoteStore';
-import { attachKind, isSameVersion, type KindedRecord } from '../syncedRecords';
+import { attachKind, getPendingRevision, isSameVersion, type KindedRecord } from '../syncedRecords';
 
 // The local writes before and after a push.
 
@@ -29,9 +29,14 @@ export function createAcknowledgementWrite(
     const entry = findOutboxEntry(tables, kind, sentRecord.id);
     if (!entry) continue;
     const { record } = getPendingRecord(tables, entry);
-    records.push(attachKind(kind, { ...record, revision }));
-    if (record.updatedAt === sentRecord.updatedAt) clearedEntryIds.push(entry.id);
-    else outbox.push({ ...entry, base: { ...sentRecord, revision }, sentVersions: [], isRefused: false });
+    const base = { ...sentRecord, revision };
+    if (record.updatedAt === sentRecord.updatedAt) {
+      records.push(attachKind(kind, base));
+      clearedEntryIds.push(entry.id);
+    } else {
+      records.push(attachKind(kind, { ...record, revision: getPendingRevision(record, base) }));
+      outbox.push({ ...entry, base, sentVersions: [], isRefused: false });
+    }
   }
   return {
     put: { ...groupRecordsByKind(records), outbox, metadata: [{ ...getMetadata(tables), cursor }] },
