@@ -1,5 +1,6 @@
 import { addDays, type ChangeSet } from '@locumfolio/domain';
 import { createTestInvoice, createTestPractice, createTestProfile, createTestShift } from '@locumfolio/domain/testing';
+import { createInvoiceHtml } from '@locumfolio/formats';
 import type { Page } from '@playwright/test';
 import { downloadFile, expect, expectAccessible, readPdfText, test } from './support';
 
@@ -31,6 +32,22 @@ test('a 60-line invoice downloads with every line, on numbered pages', async ({ 
   expect(text.match(/£400\.00|£9\.00/g)).toHaveLength(60);
   expect(text.match(/Page \d of \d/g)).toEqual(['Page 1 of 3', 'Page 2 of 3', 'Page 3 of 3']);
   expect(text).toContain('Total due £12,270.00');
+});
+
+test('the phone’s HTML prints on exactly the pages that it numbers', async ({ page }) => {
+  const { snapshot, ...fields } = createTestInvoice();
+  const lines = Array.from({ length: 60 }, (_, index) => ({
+    ...snapshot.lines[0]!,
+    shiftId: `shift-${index}`,
+    description: 'Home visit and medication review. '.repeat((index % 5) + 1),
+  }));
+  await page.setContent(createInvoiceHtml({ ...fields, snapshot: { ...snapshot, lines } }));
+
+  const pages = readPdfText(await page.pdf({ preferCSSPageSize: true }))
+    .trimEnd()
+    .split('\f');
+  expect(pages.length).toBeGreaterThan(1);
+  expect(pages).toEqual(pages.map((_, index) => expect.stringContaining(`Page ${index + 1} of ${pages.length}`)));
 });
 
 test('the ticks survive adding the missing bank details', async ({ page, openAccount }) => {

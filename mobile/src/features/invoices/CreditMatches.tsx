@@ -92,8 +92,11 @@ export function CreditMatches({ credits }: { credits: readonly HashedTransaction
 
   async function recordMatch({ match }: MatchItem) {
     const invoiceIds = match.allocations.map(({ invoice }) => invoice.id);
+    // Kept before the save, or the next card would briefly move under the user's finger.
+    setRecordedItems(items => [...items, { match }]);
     const result = await dispatch(recordCreditPayment, { credit: match.credit, invoiceIds });
-    if (result.ok) setRecordedItems(items => [...items, { match, paymentIds: result.value }]);
+    const savedItems = result.ok ? [{ match, paymentIds: result.value }] : [];
+    setRecordedItems(items => [...items.filter(item => item.match !== match), ...savedItems]);
   }
 
   async function undoMatch(item: MatchItem) {

@@ -377,3 +377,37 @@ describe('chasing', () => {
     expect(await screen.findByText(/Chased 10 Jan/)).toBeOnTheScreen();
   });
 });
+
+describe('statement credits', () => {
+  async function importCredit() {
+    const bytes = new TextEncoder().encode(
+      'Date,Description,Money out,Money in\n20/12/2026,OSSERY RAIL,28.40,\n07/01/2027,BGC INV0001,,800.00',
+    );
+    const services = {
+      filePicker: { pickFile: async () => ({ name: 'bank.csv', size: bytes.length, readBytes: async () => bytes }) },
+    };
+    const app = await renderApp({ records: createInvoiceRecords('sent'), path: '/import-statement', services });
+    await pressButton('Choose file');
+    await pressButton('Continue');
+    await pressButton(/^Import 1 expense/);
+    await screen.findByRole('button', { name: 'Record payment for INV-0001' });
+    return app;
+  }
+
+  it('records nothing until the user confirms', async () => {
+    expect(listInvoicesByNumber(await importCredit())).toMatchObject([{ payments: [] }]);
+  });
+
+  it('records a confirmed credit on its own date', async () => {
+    const app = await importCredit();
+    await pressButton('Record payment for INV-0001');
+    expect(listInvoicesByNumber(app)).toMatchObject([{ status: 'paid', paidDate: '2027-01-07' }]);
+  });
+
+  it('offers the credit again after Undo', async () => {
+    await importCredit();
+    await pressButton('Record payment for INV-0001');
+    await pressButton('Undo payment for INV-0001');
+    expect(await screen.findByRole('button', { name: 'Record payment for INV-0001' })).toBeOnTheScreen();
+  });
+});

@@ -1,3 +1,4 @@
+import { deburr } from 'es-toolkit';
 import type { Invoice } from '../records/invoice';
 
 // Reads the description of a bank statement credit. Banks change case, drop punctuation and cut names short.
@@ -16,7 +17,7 @@ const GENERIC_NAME_WORDS = new Set(
 
 /** Splits into runs of letters and runs of digits, so `INV-0004`, `inv 0004` and `INV0004` give the same tokens. */
 function splitIntoTokens(text: string): string[] {
-  const plainText = text.normalize('NFD').replace(/['’\u0300-\u036f]/g, '');
+  const plainText = deburr(text).replace(/['’]/g, '');
   return plainText.toLowerCase().match(/[a-z]+|\d+/g) ?? [];
 }
 
