@@ -5,6 +5,9 @@ import { downloadFile, expect, expectAccessible, test } from './support';
 const practices = Array.from({ length: 8 }, (_, index) =>
   createTestPractice({ id: `practice-${index + 1}`, name: `Surgery ${index + 1}`, colorIndex: index }),
 );
+const dailyShifts = Array.from({ length: 120 }, (_, index) =>
+  createTestShift({ date: addDays(TEST_TODAY, index - 40) }),
+);
 
 test('saves a usual shift in three taps from Home, with eight practices', async ({ page, openAccount }) => {
   const usualShift = createTestShift({ practiceId: 'practice-8', end: '13:30', breakMinutes: 30, claimMileage: true });
@@ -42,8 +45,7 @@ test('adds a practice from the shift editor without losing the form @wide', asyn
 });
 
 test('opens a long diary near today @wide', async ({ page, openAccount }) => {
-  const shifts = Array.from({ length: 120 }, (_, index) => createTestShift({ date: addDays(TEST_TODAY, index - 40) }));
-  await openAccount({ shifts });
+  await openAccount({ shifts: dailyShifts });
   await page.goto('/shifts');
   await expect(page.getByRole('button', { name: /^Mon 11 Jan,/ })).toBeInViewport();
   await expect(page.getByRole('button', { name: /^Sat 9 Jan,/ })).toBeInViewport();
@@ -57,4 +59,24 @@ test('downloads the diary as a calendar file', async ({ page, openAccount }) => 
   const file = await downloadFile(page.getByRole('button', { name: /Export diary/ }));
   expect(file.name).toBe('Locumfolio diary.ics');
   expect(file.bytes.toString()).toContain('DTSTART:20270104T090000Z');
+});
+
+test('keeps a long diary virtualised and in position behind the editor', async ({ page, openAccount }) => {
+  await openAccount({ shifts: dailyShifts });
+  await page.goto('/shifts');
+  const row = page.getByRole('button', { name: /^Sat 9 Jan,/ });
+  await row.click();
+  await page.getByRole('button', { name: 'Close' }).click();
+  await expect(row).toBeInViewport();
+  expect(await page.getByRole('button', { name: /Logged$/ }).count()).toBeLessThan(dailyShifts.length / 2);
+});
+
+test('scrolls to a shift that was saved far from today', async ({ page, openAccount }) => {
+  await openAccount({ shifts: dailyShifts });
+  await page.goto('/shifts');
+  await page.getByRole('button', { name: 'Add shift' }).click();
+  await page.getByLabel('Date', { exact: true }).fill('2026-12-02');
+  await page.getByRole('radio', { name: 'Afternoon' }).click();
+  await page.getByRole('button', { name: 'Save shift' }).click();
+  await expect(page.getByRole('button', { name: /^Wed 2 Dec, Fernhollow Surgery, 14:00/ })).toBeInViewport();
 });

@@ -4,6 +4,7 @@ import {
   formatCount,
   formatDate,
   formatPence,
+  formatTimeRange,
   getShiftTotalPence,
   listDraftShifts,
   type DraftRequirement,
@@ -13,6 +14,7 @@ import { spacing } from '@locumfolio/theme';
 import { sumBy, xor } from 'es-toolkit';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import Pencil from 'lucide-react-native/icons/pencil';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useAppNavigation } from '../../navigation';
@@ -22,41 +24,45 @@ import {
   CardSegment,
   CheckboxRow,
   EmptyState,
+  Icon,
   IconButton,
   List,
   ListRow,
   Page,
   Row,
   Stack,
-  StatusPill,
   Text,
   useFeedback,
 } from '../../ui';
-import { formatShiftSummary } from './shiftLabels';
 import { useOpenShift } from './useOpenShift';
 
 const REQUIREMENT_LABELS: Record<DraftRequirement, string> = {
   rate: 'Needs a rate',
-  clockChangeBilling: 'Clocks change',
+  clockChangeBilling: 'The clocks change: choose the hours to bill',
 };
 
 function DraftRow({ draft, isChecked, onToggle }: { draft: Shift; isChecked: boolean; onToggle: () => void }) {
   const openShift = useOpenShift();
   const title = useRecords(data => data.practices.get(draft.practiceId)?.name ?? 'Unknown practice');
   const date = formatDate(draft.date, 'weekdayDayMonth');
-  const subtitle = `${date}\n${formatShiftSummary(draft)}`;
+  const times = `${date} · ${formatTimeRange(draft)}`;
   const requirement = findDraftRequirement(draft);
   if (requirement) {
-    const badge = <StatusPill label={REQUIREMENT_LABELS[requirement]} tone="warning" />;
-    return <ListRow title={title} subtitle={subtitle} badge={badge} onPress={() => openShift(draft)} />;
+    return (
+      <ListRow
+        title={title}
+        subtitle={`${times}\n${REQUIREMENT_LABELS[requirement]}`}
+        leading={<Icon icon={TriangleAlert} color="warning" size={24} />}
+        onPress={() => openShift(draft)}
+      />
+    );
   }
   return (
     <Row gap="none" style={styles.row}>
       <Stack fill>
         <CheckboxRow
           title={title}
-          subtitle={subtitle}
-          value={formatPence(getShiftTotalPence(draft))}
+          subtitle={`${times}\n${formatPence(getShiftTotalPence(draft))}`}
           isChecked={isChecked}
           onChange={onToggle}
         />
