@@ -2,6 +2,7 @@ import { darkPalette } from '@locumfolio/theme';
 import { DefaultTheme, NavigationContainer, type LinkingOptions } from '@react-navigation/native';
 import { createNativeStackNavigator, type NativeStackNavigationOptions } from '@react-navigation/native-stack';
 import { useMemo, type ReactNode } from 'react';
+import { Platform } from 'react-native';
 import { useServices } from '../services/ServicesContext';
 import { useIsWide, usePalette } from '../ui';
 import { ConfirmationHost } from '../ui/overlays/ConfirmationHost';
@@ -21,7 +22,8 @@ const DOCUMENT_TITLE = { formatter: () => 'Locumfolio' };
 export function useStackedScreenOptions(): (isForm?: boolean) => NativeStackNavigationOptions {
   const isWide = useIsWide();
   return isForm => {
-    if (isWide) return { presentation: 'containedTransparentModal', animation: 'fade' };
+    // Browsers keep the covered screen laid out: under `display: none`, FlashList measures 0 and mounts every row.
+    if (isWide || Platform.OS === 'web') return { presentation: 'containedTransparentModal', animation: 'fade' };
     return isForm ? { animation: 'slide_from_bottom' } : {};
   };
 }

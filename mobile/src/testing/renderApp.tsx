@@ -4,6 +4,7 @@ import { act, render, screen, waitFor } from '@testing-library/react-native';
 import { Dimensions, Linking } from 'react-native';
 import { App } from '../App';
 import { createTestServices, type ServiceOverrides } from './createTestServices';
+import { waitForTabTransition } from './userActions';
 
 interface Options {
   /** Added to the test account, which has a Pro profile and one practice. */
@@ -32,6 +33,7 @@ export async function renderApp({ records, path, services, isSignedIn, width = 3
   render(<App services={app.services} />);
   await act(async () => {});
   await waitFor(() => expect(screen.queryAllByRole('heading')).not.toHaveLength(0));
+  await waitForTabTransition();
 
   /** Returns the records that the device has stored. */
   function getData(): AccountData {

@@ -1,12 +1,21 @@
 import { convertToLocalDate } from '@locumfolio/domain';
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { delay } from 'es-toolkit';
 import { Platform } from 'react-native';
+
+const TAB_TRANSITION_MS = 80;
+
+/** The tab navigator updates its state on a short timer after each transition. */
+export function waitForTabTransition() {
+  return act(() => delay(TAB_TRANSITION_MS));
+}
 
 /** Presses the last match, because a sheet's controls follow those of the screen beneath it. */
 export async function pressControl(role: string, name: string | RegExp) {
   const controls = await screen.findAllByRole(role, { name });
   await act(async () => void fireEvent.press(controls.at(-1)));
+  if (role === 'tab') await waitForTabTransition();
 }
 
 export function pressButton(name: string | RegExp) {

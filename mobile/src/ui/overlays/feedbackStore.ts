@@ -39,7 +39,8 @@ export function createFeedbackStore(): StoreApi<FeedbackState> {
           set({ confirmation: null });
           resolve(isConfirmed);
         };
-        set({ confirmation: { ...confirmation, respond } });
+        // A toast would cover the sheet's buttons.
+        set({ toast: null, confirmation: { ...confirmation, respond } });
       }),
   }));
 }
