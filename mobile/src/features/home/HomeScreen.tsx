@@ -1,12 +1,11 @@
 import { formatDate, type WallTime } from '@locumfolio/domain';
-import Plus from 'lucide-react-native/icons/plus';
 import Settings from 'lucide-react-native/icons/settings';
 import { useAppNavigation } from '../../navigation';
 import { useAccountState, useToday } from '../../store';
-import { Button, Columns, IconButton, SectionHeader, Stack, TabPage, useIsWide } from '../../ui';
+import { Columns, IconButton, TabPage, useIsWide } from '../../ui';
 import { MonthTotals } from './MonthTotals';
-import { NextShift } from './NextShift';
 import { ToDoList } from './ToDoList';
+import { UpcomingShifts } from './UpcomingShifts';
 
 function getGreeting(time: WallTime): string {
   if (time < '12:00') return 'Good morning';
@@ -28,11 +27,7 @@ export function HomeScreen() {
     >
       <MonthTotals />
       <Columns from="wide">
-        <Stack>
-          {isWide && <SectionHeader title="Coming up" />}
-          <NextShift />
-          <Button label="Add shift" icon={Plus} onPress={() => navigation.navigate('ShiftEditor')} />
-        </Stack>
+        <UpcomingShifts />
         <ToDoList />
       </Columns>
     </TabPage>
