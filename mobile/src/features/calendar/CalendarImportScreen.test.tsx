@@ -129,10 +129,10 @@ describe('device events', () => {
 describe('a calendar file', () => {
   it('feeds the same list', async () => {
     await renderFile(
-      'BEGIN:VCALENDAR\nBEGIN:VEVENT\nDTSTART:20270112T090000\nDURATION:PT4H\nSUMMARY:Hub\nEND:VEVENT\nEND:VCALENDAR',
+      'BEGIN:VCALENDAR\nBEGIN:VEVENT\nDTSTART:20270112T090000\nDURATION:PT4H\nRRULE:FREQ=WEEKLY\nSUMMARY:Hub\nEND:VEVENT\nEND:VCALENDAR',
     );
     await pressButton('Choose an .ics file');
-    expect(await screen.findByRole('checkbox', { name: /Tue 12 Jan · 09:00–13:00/ })).toBeOnTheScreen();
+    expect(await screen.findByRole('checkbox', { name: /Tue 19 Jan · 09:00–13:00/ })).toBeOnTheScreen();
   });
 
   it('is refused by its size before it is read', async () => {

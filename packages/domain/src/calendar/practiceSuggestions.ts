@@ -14,10 +14,10 @@ const POSTCODE_PATTERN = /\b[A-Z]{1,2}\d[A-Z\d]? ?\d[A-Z]{2}\b/i;
 
 /** Returns lower-case words separated by single spaces, without accents or punctuation. */
 export function normalizeEventText(text: string): string {
-  const plainText = text.normalize('NFD').replace(/['’\u0300-\u036f]/g, '');
+  const plainText = text.normalize('NFD').replace(/['’]|\p{M}/gu, '');
   return plainText
     .toLowerCase()
-    .replace(/[^a-z\d\u0400-\ud7ff]+/g, ' ')
+    .replace(/[\s\p{P}\p{S}]+/gu, ' ')
     .trim();
 }
 

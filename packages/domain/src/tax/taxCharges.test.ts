@@ -17,7 +17,7 @@ describe('calculateIncomeTaxPence', () => {
     [2026, 'england', 5_027_000, 754_000],
     [2026, 'england', 5_027_100, 754_040],
     [2026, 'england', -100_000, 0],
-  ] as const)('in %i in %s charges %ip of income %ip', (taxYear, nation, incomePence, expectedPence) => {
+  ] as const)('in %i in %s, on an income of %ip, charges %ip', (taxYear, nation, incomePence, expectedPence) => {
     expect(calculateIncomeTaxPence({ taxYear, nation, incomePence })).toBe(expectedPence);
   });
 
@@ -66,7 +66,7 @@ describe('calculateClass4NationalInsurancePence', () => {
     [5_027_000, 226_200],
     [5_027_100, 226_202],
     [-100_000, 0],
-  ])('charges a profit of %ip %ip', (profitPence, expectedPence) => {
+  ])('on a profit of %ip charges %ip', (profitPence, expectedPence) => {
     expect(calculateClass4NationalInsurancePence({ taxYear: 2026, profitPence })).toBe(expectedPence);
   });
 });
