@@ -31,7 +31,7 @@ export function BrandPanel({ hasIntroduction }: { hasIntroduction: boolean }) {
         </Text>
       </Row>
       {hasIntroduction && (
-        <Stack gap={isWide ? 'xxl' : 'lg'} justify="center" style={styles.introduction}>
+        <Stack gap={isWide ? 'xxl' : 'xl'} justify="center" style={styles.introduction}>
           <Stack gap="sm">
             <Text variant={headlineVariant} color="textInverse">
               Every shift logged.{'\n'}
@@ -40,7 +40,7 @@ export function BrandPanel({ hasIntroduction }: { hasIntroduction: boolean }) {
               </Text>
             </Text>
             <Text color="textInverseSecondary">
-              Diary, invoices, pension and tax for UK locums. Works with no signal.
+              Diary, invoices, pension and tax for UK locums.{'\n'}Works with no signal.
             </Text>
           </Stack>
           {hasIllustration && <WorkflowIllustration />}
@@ -53,6 +53,6 @@ export function BrandPanel({ hasIntroduction }: { hasIntroduction: boolean }) {
 const styles = StyleSheet.create({
   panel: { paddingHorizontal: spacing.xl, paddingVertical: spacing.lg },
   growingPanel: { flexGrow: 1 },
-  widePanel: { flex: 1, paddingHorizontal: spacing.xxl, paddingVertical: spacing.xxl },
+  widePanel: { flexGrow: 0, width: '50%', paddingHorizontal: spacing.xxl, paddingVertical: spacing.xxl },
   introduction: { flexGrow: 1, alignSelf: 'center', width: '100%', maxWidth: 440 },
 });
