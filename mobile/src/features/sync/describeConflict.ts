@@ -75,12 +75,14 @@ function describeInvoiceConflict(
       };
     case 'invoiceVoided': {
       const otherNumber = data.invoices.get(conflict.otherInvoiceId)?.number ?? 'an invoice';
-      const copy = `${conflict.previousNumber} for ${formatPence(invoice.totalPence)}`;
+      const { previousNumber, wasDelivered } = conflict;
+      const reason = `It included a shift that another device had already put on ${otherNumber}, and a shift can only be billed once.`;
+      const copyNote = `The copy to ignore is ${previousNumber} for ${formatPence(invoice.totalPence)}, sent from this device.`;
       return {
-        title: `${invoice.number} has been voided`,
+        title: `${previousNumber === invoice.number ? previousNumber : `${previousNumber} (now ${invoice.number})`} is void`,
         subtitle,
-        message: `It included a shift that another device had already put on ${otherNumber}, and a shift can only be billed once.`,
-        task: conflict.wasDelivered ? `Tell ${practiceName} to ignore the extra invoice, ${copy}` : undefined,
+        message: wasDelivered ? `${reason} ${copyNote}` : reason,
+        task: wasDelivered ? `Tell ${practiceName} to ignore an invoice` : undefined,
       };
     }
     case 'paymentDuplicated': {

@@ -7,7 +7,12 @@ export type OutboxGroup = OutboxEntry[];
 
 /** Entries that share a link belong to one group. An entry's links are its own key, its actions and these keys. */
 function listLinkedKeys(tables: Tables, { kind, recordId, base }: OutboxEntry): string[] {
-  if (kind === 'invoices') return tables.invoices.get(recordId)?.shiftIds.map(id => getRecordKey('shifts', id)) ?? [];
+  const invoice = kind === 'invoices' ? tables.invoices.get(recordId) : undefined;
+  if (invoice) {
+    // A bank credit must not reach the server on one invoice before its removal from another.
+    const creditKeys = invoice.payments.flatMap(({ importHash }) => (importHash ? `credits/${importHash}` : []));
+    return [...invoice.shiftIds.map(shiftId => getRecordKey('shifts', shiftId)), ...creditKeys];
+  }
   // A practice's deletion must not reach the server before the change that takes its last shift away.
   const isLeavingPractice = base !== null && 'practiceId' in base && tables.practices.get(base.practiceId)?.deleted;
   return isLeavingPractice ? [getRecordKey('practices', base.practiceId)] : [];
