@@ -1,5 +1,11 @@
 import { addDays, type ChangeSet } from '@locumfolio/domain';
-import { createTestInvoice, createTestPractice, createTestProfile, createTestShift } from '@locumfolio/domain/testing';
+import {
+  createTestInvoice,
+  createTestPayment,
+  createTestPractice,
+  createTestProfile,
+  createTestShift,
+} from '@locumfolio/domain/testing';
 import { createInvoiceHtml } from '@locumfolio/formats';
 import type { Page } from '@playwright/test';
 import { downloadFile, expect, expectAccessible, readPdfText, test } from './support';
@@ -72,10 +78,16 @@ test('the ticks survive adding the missing bank details', async ({ page, openAcc
 });
 
 test('a paid invoice is corrected and reissued with its payment @wide', async ({ page, openAccount }) => {
-  await openAccount({ shifts: [createTestShift()] });
-  await createInvoice(page);
-  await getButton(page, 'Mark paid').click();
-  await getButton(page, 'Confirm payment').click();
+  const shift = createTestShift({ status: 'paid', invoiceId: 'invoice-1' });
+  const payment = createTestPayment();
+  const paidFields = { status: 'paid' as const, paidDate: payment.date, payments: [payment] };
+  await openAccount({
+    shifts: [shift],
+    invoices: [createTestInvoice({ id: 'invoice-1', shiftIds: [shift.id], ...paidFields })],
+  });
+  await page.goto('/invoices');
+  await getButton(page, /INV-0001/).click();
+  await expect(page.getByRole('heading', { name: 'INV-0001', exact: true })).toBeVisible();
 
   await getButton(page, 'More').click();
   await getButton(page, /^Void and reissue/).click();
