@@ -75,7 +75,7 @@ test('a card statement is imported with its categories', async ({ page, openAcco
   await page.getByRole('radio', { name: 'Indemnity' }).click();
   await expectAccessible(page);
   await page.getByRole('button', { name: 'Import 6 expenses · £1,375.98' }).click();
-  await expect(page.getByText('A balance, not a transaction')).toBeVisible();
+  await expect(page.getByText('A balance or total')).toBeVisible();
   await expectAccessible(page);
   await page.getByRole('button', { name: 'Done' }).click();
 

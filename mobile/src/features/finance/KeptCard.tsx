@@ -32,7 +32,7 @@ export function KeptCard({ totals, unworkedPence }: { totals: FinanceTotals; unw
       </Row>
       {unworkedPence > 0 && (
         <Text variant="caption" color="textInverseSecondary">
-          Earned includes {formatPence(unworkedPence)} still to be worked.
+          Includes {formatPence(unworkedPence)} still to be worked.
         </Text>
       )}
     </Card>

@@ -2,14 +2,14 @@ import { formatMonthSegment, formatPence, isDateInRange, type IsoDate, type Mont
 import { radii } from '@locumfolio/theme';
 import { useState } from 'react';
 import { View } from 'react-native';
-import { Card, createStyles, Row, Stack, Text, useIsWide, usePalette } from '../../ui';
+import { Card, createStyles, Row, Stack, Text, usePalette } from '../../ui';
 import { formatAxisAmount, getAxisMaximumPence } from './chartAxis';
 import { ChartBar, PLOT_HEIGHT, PLOT_TOP } from './ChartBar';
 
 const AXIS_WIDTH = 36;
 const GRIDLINE_HEIGHT = 16;
 const GRIDLINE_FRACTIONS = [0, 0.5, 1];
-const MAX_FULL_LABEL_COUNT = 6;
+const MIN_FULL_LABEL_WIDTH = 30;
 
 function LegendItem({ label, pence, color }: { label: string; pence: number; color: string }) {
   const styles = useStyles();
@@ -27,7 +27,7 @@ function LegendItem({ label, pence, color }: { label: string; pence: number; col
 export function MonthlyChart({ months, initialDate }: { months: readonly MonthlyTotals[]; initialDate: IsoDate }) {
   const styles = useStyles();
   const palette = usePalette();
-  const isWide = useIsWide();
+  const [plotWidth, setPlotWidth] = useState(Infinity);
   const [selectedDate, setSelectedDate] = useState(initialDate);
   const selectedMonth = months.find(month => isDateInRange(selectedDate, month.range));
   const axisMaximumPence = getAxisMaximumPence(
@@ -59,13 +59,19 @@ export function MonthlyChart({ months, initialDate }: { months: readonly Monthly
             <View style={styles.rule} />
           </Row>
         ))}
-        <Row role="radiogroup" aria-label="Earned and spent by month" gap="none" style={styles.bars}>
+        <Row
+          role="radiogroup"
+          aria-label="Earned and spent by month"
+          gap="none"
+          onLayout={event => setPlotWidth(event.nativeEvent.layout.width)}
+          style={styles.bars}
+        >
           {months.map(month => (
             <ChartBar
               key={month.range.start}
               month={month}
               axisMaximumPence={axisMaximumPence}
-              hasShortLabel={!isWide && months.length > MAX_FULL_LABEL_COUNT}
+              hasShortLabel={plotWidth / months.length < MIN_FULL_LABEL_WIDTH}
               isSelected={month === selectedMonth}
               onSelect={() => setSelectedDate(month.range.start)}
             />

@@ -38,7 +38,7 @@ export function DebitRow({ debit, classification, isTicked, onTick, onChooseCate
       >
         <CheckboxMark isChecked={isTicked} />
         <Stack fill gap="none">
-          <Text variant="bodyStrong" numberOfLines={2}>
+          <Text variant="bodyStrong" numberOfLines={3}>
             {description}
           </Text>
           <Text variant="caption" color="textSecondary">

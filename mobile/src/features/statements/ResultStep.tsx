@@ -1,18 +1,24 @@
 import { formatCount, formatPence } from '@locumfolio/domain';
 import { SKIP_REASON_LABELS } from '@locumfolio/formats';
 import { sumBy } from 'es-toolkit';
+import ArrowDownLeft from 'lucide-react-native/icons/arrow-down-left';
+import Copy from 'lucide-react-native/icons/copy';
+import SkipForward from 'lucide-react-native/icons/skip-forward';
+import SquareMinus from 'lucide-react-native/icons/square-minus';
 import { useMemo } from 'react';
+import { StyleSheet } from 'react-native';
 import { useAppNavigation } from '../../navigation';
 import { useRecords } from '../../store';
 import {
   Button,
   Card,
   CardSegment,
-  Columns,
+  IconTile,
   List,
   ListRow,
   Notice,
   Page,
+  Row,
   RowGroup,
   SectionHeader,
   Stack,
@@ -33,16 +39,26 @@ interface Props {
 
 function RowCounts({ review, result }: Pick<Props, 'review' | 'result'>) {
   const counts = [
-    { count: result.duplicateCount, name: 'duplicate', subtitle: 'Already imported, so left out' },
-    { count: result.untickedCount, name: 'unticked row', subtitle: 'You left these out' },
-    { count: review.credits.length, name: 'credit', subtitle: 'Money in is never an expense' },
-    { count: review.skippedRows.length, name: 'skipped row', subtitle: 'Listed below, with the reason' },
+    { count: result.duplicateCount, icon: Copy, name: 'duplicate', subtitle: 'Already imported, so left out' },
+    { count: result.untickedCount, icon: SquareMinus, name: 'unticked row', subtitle: 'You left these out' },
+    { count: review.credits.length, icon: ArrowDownLeft, name: 'credit', subtitle: 'Money in is never an expense' },
+    {
+      count: review.skippedRows.length,
+      icon: SkipForward,
+      name: 'skipped row',
+      subtitle: 'Listed below, with the reason',
+    },
   ].filter(({ count }) => count > 0);
   if (counts.length === 0) return null;
   return (
     <RowGroup>
-      {counts.map(({ count, name, subtitle }) => (
-        <ListRow key={name} title={formatCount(count, name)} subtitle={subtitle} />
+      {counts.map(({ count, icon, name, subtitle }) => (
+        <ListRow
+          key={name}
+          leading={<IconTile icon={icon} tone="neutral" />}
+          title={formatCount(count, name)}
+          subtitle={subtitle}
+        />
       ))}
     </RowGroup>
   );
@@ -89,10 +105,12 @@ export function ResultStep({ fileName, review, result, progress, onUndo }: Props
       footer={
         <>
           <ProgressIndicator progress={progress} />
-          <Columns>
-            {importedIds.length > 0 && <Button label="Undo import" variant="secondary" onPress={onUndo} />}
-            <Button label="Done" onPress={() => navigation.goBack()} />
-          </Columns>
+          <Row>
+            {importedIds.length > 0 && (
+              <Button label="Undo import" variant="secondary" onPress={onUndo} style={styles.button} />
+            )}
+            <Button label="Done" onPress={() => navigation.goBack()} style={styles.button} />
+          </Row>
         </>
       }
     >
@@ -109,3 +127,7 @@ export function ResultStep({ fileName, review, result, progress, onUndo }: Props
     </Page>
   );
 }
+
+const styles = StyleSheet.create({
+  button: { flex: 1 },
+});

@@ -16,6 +16,8 @@ export const expenseFormSchema = z
   })
   .refine(form => form.category !== 'travel' || form.travelType !== null, {
     path: ['travelType'],
+    // By default an invalid amount would hide this error until the next save.
+    when: () => true,
     error: 'Choose the kind of travel, which decides how it counts for tax',
   })
   .transform(({ amount, travelType, ...fields }) => ({

@@ -39,6 +39,12 @@ describe('the expense form', () => {
     expect(error?.issues).toMatchObject([{ path: ['travelType'] }]);
   });
 
+  it('reports a missing travel type together with a missing amount', () => {
+    expect(
+      expenseFormSchema.safeParse(createFormValues({ category: 'travel', amount: '' })).error?.issues,
+    ).toHaveLength(2);
+  });
+
   it('drops the travel type of another category', () => {
     expect(
       expenseFormSchema.parse(createFormValues({ category: 'training', travelType: 'fuel' })).travelType,

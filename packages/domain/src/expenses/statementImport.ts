@@ -58,12 +58,18 @@ export function createDebitReviewer(
 
 /** Creates an expense for each row that has none yet. Passing `importedIds` to `deleteExpenses` undoes it. */
 export const importExpenses: Action<{ rows: readonly ImportRow[] }, ImportOutcome> = (data, { rows }, context) => {
+  const { userId, updatedAt, revision, deleted } = createRecordFields(data, context);
   const expenses: Expense[] = [];
   for (const { date, amountPence, description, category, travelType, importHash } of rows) {
     const id = createImportedRecordId(importHash);
     if (data.expenses.has(id)) continue;
+    // Listing every field gives the records one hidden class; a spread makes them several times slower to read.
     expenses.push({
-      ...createRecordFields(data, context, id),
+      id,
+      userId,
+      updatedAt,
+      revision,
+      deleted,
       date,
       amountPence,
       description,

@@ -15,6 +15,8 @@ const REVERTED_PATTERN =
 const BALANCE_PATTERN =
   /^((opening|closing|previous|starting|ending|statement) balance|balance$|balance (as|from|b\/f|c\/f)\b|(balance )?(brought|carried) forward)/i;
 
+const SUMMARY_PATTERN = /^(sub-?)?totals?:?$|\b(balance|overdraft|credit limit)\b/i;
+
 /** Reads a whole cell, such as `DBIT` or `Money in`. */
 export function parseDirectionCell(cell: string): Direction | null {
   if (DEBIT_TYPE_PATTERN.test(cell)) return 'debit';
@@ -37,4 +39,9 @@ export function parseUnsettledStatus(cell: string): 'pending' | 'reverted' | nul
 
 export function isBalanceDescription(description: string): boolean {
   return BALANCE_PATTERN.test(description);
+}
+
+/** Only for a row without a date, because shops and fees have these words in their names too. */
+export function isSummaryRow(cells: readonly string[]): boolean {
+  return SUMMARY_PATTERN.test(cells.find(Boolean) ?? '');
 }

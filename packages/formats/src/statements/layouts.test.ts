@@ -79,6 +79,13 @@ ID,Date,Amount,Currency,Description,Payment Reference,Running Balance,Total fees
 A1,02-11-2026,-28.40,GBP,Ossery Rail,,1971.60,0.00
 A2,05-11-2026,818.00,GBP,Fernhollow Surgery,INV-0042,2789.60,0.00
 A3,09-11-2026,-1250.00,GBP,Tarnwick Indemnity,,1539.60,4.10`,
+  'an account summary with its own header': `
+Statement date,Amount due
+30/11/2026,460.40
+Date,Description,Amount
+02/11/2026,Ossery Rail,-28.40
+05/11/2026,Fernhollow INV-0042,818.00
+09/11/2026,Tarnwick Indemnity,-1250.00`,
   'unknown column names and a totals row': `
 Dyddiad,Disgrifiad,Swm
 02/11/2026,Ossery Rail,-28.40

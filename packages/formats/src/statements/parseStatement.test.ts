@@ -194,6 +194,10 @@ it('reads a file of exactly 100,000 rows', () => {
   expect(parseStatement(Buffer.from(HEADER + '\n02/11/2026,A,-1'.repeat(100_000))).debits).toHaveLength(100_000);
 });
 
+it('recognises a totals row as no transaction', () => {
+  expect(listSkipReasons([HEADER, '02/11/2026,Total,-45.00', 'Total,,-45.00'])).toEqual(['balance']);
+});
+
 it('leaves out a second table that has other columns', () => {
   const lines = [
     `${HEADER},Balance`,

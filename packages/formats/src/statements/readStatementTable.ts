@@ -38,8 +38,9 @@ function isTransactionRow(cells: readonly string[]): boolean {
 /** Returns -1 when there is no header. One with unknown names is the row of text just above the first transaction. */
 function findHeaderIndex(rows: readonly StatementRow[]): number {
   const topRows = rows.slice(0, MAX_PREAMBLE_ROW_COUNT).map(row => row.cells);
-  const knownHeaderIndex = topRows.findIndex(isHeaderRow);
-  if (knownHeaderIndex >= 0) return knownHeaderIndex;
+  // An account summary above the table may have a header of its own, with fewer columns.
+  const knownHeader = maxBy(topRows.filter(isHeaderRow), getFilledLength);
+  if (knownHeader) return topRows.indexOf(knownHeader);
 
   const transactionIndex = topRows.findIndex(isTransactionRow);
   const names = topRows[transactionIndex - 1]?.filter(Boolean) ?? [];

@@ -3,7 +3,7 @@ import { memoize } from 'es-toolkit';
 import { createCellAligner } from './alignCells';
 import { createAmountReader } from './amountReader';
 import { parseDateCell } from './dateCells';
-import { isBalanceDescription, parseUnsettledStatus } from './keywords';
+import { isBalanceDescription, isSummaryRow, parseUnsettledStatus } from './keywords';
 import { getCell } from './readStatementTable';
 import type {
   ColumnMapping,
@@ -30,7 +30,7 @@ function cleanText(text: string): string {
 }
 
 function createSkippedRow({ rowNumber, cells }: StatementRow, reason: SkipReason): SkippedRow {
-  return { rowNumber, reason, text: cleanText(cells.filter(Boolean).join(', ')) };
+  return { rowNumber, reason, text: cleanText(cells.filter(Boolean).join(', ').replaceAll('\uFFFD', '')) };
 }
 
 function describeCredit(cells: string[], mapping: ColumnMapping): string {
@@ -59,7 +59,7 @@ export function createRowReader(
     const unsettledStatus = parseUnsettledStatus(getCell(cells, mapping.statusColumn));
     if (unsettledStatus) return unsettledStatus;
     const date = parseDate(dateCell);
-    if (!date) return parseUnsettledStatus(dateCell) ?? 'noDate';
+    if (!date) return parseUnsettledStatus(dateCell) ?? (isSummaryRow(cells) ? 'balance' : 'noDate');
     const description = cleanText(getCell(cells, mapping.descriptionColumn) || getCell(cells, mapping.referenceColumn));
     if (isBalanceDescription(description)) return 'balance';
 

@@ -4,7 +4,7 @@ export const SKIP_REASON_LABELS: Record<SkipReason, string> = {
   outsideTable: 'Outside the table of transactions',
   extraCells: 'A comma splits the amount in two',
   noDate: 'No date that we can read',
-  balance: 'A balance, not a transaction',
+  balance: 'A balance or total',
   pending: 'Still pending',
   reverted: 'Reverted or declined',
   foreignCurrency: 'Not in pounds',
