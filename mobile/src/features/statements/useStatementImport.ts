@@ -30,7 +30,7 @@ const OPEN_FAILURE_CAUSE = 'The file couldn’t be opened. Save it to this devic
 
 /** Holds the step of the import, and the operations that move between steps. */
 export function useStatementImport() {
-  const { filePicker, playHaptic } = useServices();
+  const services = useServices();
   const { engine } = useAccount();
   const dispatch = useDispatch();
   const { showToast } = useFeedback();
@@ -47,7 +47,7 @@ export function useStatementImport() {
 
   async function chooseFile() {
     try {
-      const pickedFile = await filePicker.pickFile('statement');
+      const pickedFile = await services.filePicker.pickFile('statement');
       if (!pickedFile) return;
       showStep({ name: 'mapping', file: await openStatementFile(pickedFile, engine.getSnapshot().deviceValues) });
     } catch (error) {
@@ -89,7 +89,7 @@ export function useStatementImport() {
     const isComplete = await runInBatches(rows.length, importBatch, createProgressReporter('Importing expenses'));
     // With nothing saved, the review stays open with the user's ticks and categories.
     if (!isComplete && result.importedIds.length === 0) return setProgress(null);
-    playHaptic(isComplete ? 'success' : 'error');
+    services.playHaptic(isComplete ? 'success' : 'error');
     showStep({ name: 'result', file, review, result });
   }
 
