@@ -50,10 +50,15 @@ body {
   scrollbar-width: thin;
 }
 
-/* Text fields draw their own focus state, and a container that takes focus programmatically needs none. */
-:focus-visible:not(input:not([type='checkbox']), textarea, [tabindex='-1']) {
+/*
+ * Text fields draw their own focus state, and a container that takes focus programmatically needs none.
+ * :where() removes the specificity, so a component can move the ring.
+ */
+:where(:focus-visible:not(input, textarea, [tabindex='-1'])) {
   outline: 2px solid var(--color-focus);
   outline-offset: 2px;
+  /* Only a control without a radius of its own gets this one, which fits the corners of a card. */
+  border-radius: 20px;
 }
 
 #splash {

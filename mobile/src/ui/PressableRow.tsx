@@ -12,6 +12,7 @@ export function PressableRow({ onPress, style, role = 'button', disabled, ...pre
       disabled={disabled}
       onPress={() => onPress()}
       style={({ pressed, hovered }: PressableStateCallbackType & { hovered?: boolean }) => [
+        styles.row,
         (pressed || hovered) && styles.active,
         style,
         disabled && styles.disabled,
@@ -23,6 +24,8 @@ export function PressableRow({ onPress, style, role = 'button', disabled, ...pre
 }
 
 const useStyles = createStyles(palette => ({
+  // The card around a row clips its overflow, so the keyboard focus ring is drawn inside.
+  row: { outlineOffset: -4 },
   active: { backgroundColor: palette.surfaceMuted },
   disabled: { opacity: 0.5 },
 }));
