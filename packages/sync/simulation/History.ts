@@ -28,7 +28,9 @@ export interface Edit {
 
 /** Validation reorders keys, so every object is written with the same order of them. */
 function serialise(value: object): string {
-  const nestedKeys = Object.values(value).flatMap(field => (Array.isArray(field) ? Object.keys(field[0] ?? {}) : []));
+  const nestedKeys = Object.values(value).flatMap((field: unknown) =>
+    Array.isArray(field) ? field.flatMap(Object.keys) : [],
+  );
   return JSON.stringify(value, [...Object.keys(value), ...nestedKeys].sort());
 }
 

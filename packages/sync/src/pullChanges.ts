@@ -17,7 +17,7 @@ interface PullOptions {
   server: ServerConnection;
   localCursor: SyncCursor | null;
   head: SyncCursor;
-  onProgress(pulledCount: number): void;
+  onProgress: (pulledCount: number) => void;
 }
 
 /** Reads until the head is the same before and after, so the result is one consistent state of the server. */

@@ -1,5 +1,22 @@
-import { createInvoice, deleteExpenses, deletePractice, deleteShift, updateProfile } from '@locumfolio/domain';
-import { createTestExpense, createTestPractice, createTestShift, TEST_PRACTICE_ID } from '@locumfolio/domain/testing';
+import {
+  addImportHashes,
+  createInvoice,
+  deleteExpenses,
+  deletePractice,
+  deleteShift,
+  getInvoicePaidPence,
+  recordCreditPayment,
+  removePayments,
+  updateProfile,
+} from '@locumfolio/domain';
+import {
+  createTestExpense,
+  createTestInvoice,
+  createTestPractice,
+  createTestShift,
+  TEST_PRACTICE_ID,
+  TEST_TODAY,
+} from '@locumfolio/domain/testing';
 import { range } from 'es-toolkit';
 import type { RemoteStore } from '../remoteStore';
 import { openTwoDevices, syncInOrder, type TestDevice } from '../testing';
@@ -142,6 +159,19 @@ describe('a refused write', () => {
     await phone.perform(deletePractice, { practiceId: TEST_PRACTICE_ID });
     await phone.sync();
     expect(server.listRecords('practices')).toMatchObject([{ deleted: false }]);
+  });
+
+  it('holds back a bank credit until its removal from another invoice is stored', async () => {
+    const [credit] = addImportHashes([{ date: TEST_TODAY, amountPence: 10_000, description: 'Fernhollow' }]);
+    const [first, second] = [createTestInvoice(), createTestInvoice({ number: 'INV-0002' })];
+    const { server, phone } = await openTwoDevices({ invoices: [first, second] });
+    const paymentIds = await phone.perform(recordCreditPayment, { credit, invoiceIds: [first.id] });
+    await phone.sync();
+    server.isRefused = ({ record }) => record.id === first.id;
+    await phone.perform(removePayments, { paymentIds });
+    await phone.perform(recordCreditPayment, { credit, invoiceIds: [second.id] });
+    await phone.sync();
+    expect(server.listRecords('invoices').map(getInvoicePaidPence)).toEqual([10_000, 0]);
   });
 
   async function createRefusedExpense() {
