@@ -34,7 +34,7 @@ export default defineConfig(
   {
     languageOptions: {
       parserOptions: {
-        project: ['tsconfig.native.json', 'tsconfig.web.json', 'tsconfig.node.json'],
+        project: ['tsconfig.native.json', 'tsconfig.web.json', 'tsconfig.node.json', 'dev/benchmarks/tsconfig.json'],
         tsconfigRootDir: import.meta.dirname,
       },
     },
