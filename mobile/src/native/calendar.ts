@@ -5,10 +5,11 @@ import {
   convertToUkTime,
   isDateInRange,
   type IsoDate,
+  type CalendarEvent,
 } from '@locumfolio/domain';
 import { Platform } from 'react-native';
 import CalendarEvents, { type CalendarEventReadable } from 'react-native-calendar-events';
-import type { CalendarService, DeviceCalendarEvent, PermissionStatus } from '../services/types';
+import type { CalendarService, PermissionStatus } from '../services/types';
 
 const IS_READ_ONLY = true;
 const DAY_MS = 86_400_000;
@@ -26,7 +27,7 @@ function getAllDayDate(start: Date): IsoDate {
   return Platform.OS === 'android' ? start.toISOString().slice(0, 10) : convertFromLocalDate(start);
 }
 
-function convertEvent(event: CalendarEventReadable): DeviceCalendarEvent {
+function convertEvent(event: CalendarEventReadable): CalendarEvent {
   const start = new Date(event.startDate);
   const end = new Date(event.endDate ?? event.startDate);
   const ukStart = convertToUkTime(start.getTime());

@@ -1,4 +1,4 @@
-import type { DateRange, Entitlement, IsoDate, WallTime } from '@locumfolio/domain';
+import type { CalendarEvent, DateRange, Entitlement } from '@locumfolio/domain';
 import type { Clock, LocalStore, RemoteStore } from '@locumfolio/sync';
 
 export type Unsubscribe = () => void;
@@ -32,21 +32,10 @@ export interface Billing {
 /** `blocked` can be lifted only in the system's settings; `denied` can be requested again. */
 export type PermissionStatus = 'undetermined' | 'granted' | 'denied' | 'blocked';
 
-/** One occurrence, in UK wall time. `id` is the event's id plus the occurrence's start. */
-export interface DeviceCalendarEvent {
-  id: string;
-  title: string;
-  location: string;
-  date: IsoDate;
-  startTime: WallTime | null;
-  endTime: WallTime | null;
-  isAllDay: boolean;
-}
-
 export interface CalendarService {
   getPermission(): Promise<PermissionStatus>;
   requestPermission(): Promise<PermissionStatus>;
-  listEvents(range: DateRange): Promise<DeviceCalendarEvent[]>;
+  listEvents(range: DateRange): Promise<CalendarEvent[]>;
 }
 
 export interface ScheduledNotification {

@@ -1,13 +1,13 @@
-import type { ChangeSet } from '@locumfolio/domain';
+import type { CalendarEvent, ChangeSet } from '@locumfolio/domain';
 import { createTestShift } from '@locumfolio/domain/testing';
 import { act, screen } from '@testing-library/react-native';
 import { AppState, Linking } from 'react-native';
-import type { CalendarService, DeviceCalendarEvent } from '../../services/types';
+import type { CalendarService } from '../../services/types';
 import { pickTime, pressButton, pressControl, renderApp, typeText } from '../../testing';
 
 const PATH = '/import-calendar';
 
-function createEvent(overrides: Partial<DeviceCalendarEvent> = {}): DeviceCalendarEvent {
+function createEvent(overrides: Partial<CalendarEvent> = {}): CalendarEvent {
   const date = overrides.date ?? '2027-01-12';
   return {
     id: `series/${date}`,
@@ -25,7 +25,7 @@ function renderCalendar(calendar: Partial<CalendarService>, records?: ChangeSet)
   return renderApp({ path: PATH, records, services: { calendar } });
 }
 
-function renderEvents(events: DeviceCalendarEvent[], records?: ChangeSet) {
+function renderEvents(events: CalendarEvent[], records?: ChangeSet) {
   return renderCalendar({ listEvents: async () => events }, records);
 }
 
