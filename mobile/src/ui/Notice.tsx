@@ -9,6 +9,7 @@ import { StyleSheet } from 'react-native';
 import { Row, Stack } from './layout/Stack';
 import { Text } from './Text';
 import { usePalette } from './theme';
+import { useAnnouncement } from './useAnnouncement';
 
 const TONE_ICONS: Partial<Record<Tone, LucideIcon>> = {
   danger: CircleAlert,
@@ -27,6 +28,7 @@ interface Props {
 export function Notice({ tone = 'neutral', title, message, children }: Props) {
   const { foreground, container } = usePalette().tones[tone];
   const Glyph = TONE_ICONS[tone] ?? Info;
+  useAnnouncement(tone === 'danger' ? (title ?? message) : undefined);
   return (
     <Stack gap="sm" style={[styles.notice, { backgroundColor: container }]}>
       <Row align="flex-start" gap="sm">

@@ -8,7 +8,7 @@ export function StatusPill({ label, tone }: { label: string; tone: Tone }) {
   return (
     <View style={[styles.pill, { backgroundColor: container }]}>
       <View style={[styles.dot, { backgroundColor: foreground }]} />
-      <Text variant="micro" style={{ color: foreground }}>
+      <Text variant="micro" style={[styles.label, { color: foreground }]}>
         {label}
       </Text>
     </View>
@@ -24,5 +24,6 @@ const styles = StyleSheet.create({
     paddingVertical: 2,
     borderRadius: radii.pill,
   },
+  label: { flexShrink: 1 },
   dot: { width: 6, height: 6, borderRadius: radii.pill },
 });

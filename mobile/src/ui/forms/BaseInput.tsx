@@ -1,6 +1,6 @@
 import { fonts } from '@locumfolio/theme';
 import { createContext, use, type ComponentType, type Ref } from 'react';
-import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
+import { Platform, StyleSheet, TextInput, type TextInputProps } from 'react-native';
 import { usePalette } from '../theme';
 
 /** The phone's bottom sheet follows the keyboard only for its own text input component. */
@@ -18,6 +18,8 @@ export function BaseInput({ style, ...inputProps }: BaseInputProps) {
     <Input
       placeholderTextColor={palette.textSecondary}
       cursorColor={palette.primary}
+      // iOS colours its cursor from this. Android would draw an opaque highlight, so it keeps its theme's.
+      selectionColor={Platform.OS === 'ios' ? palette.primary : undefined}
       maxFontSizeMultiplier={2}
       style={[styles.input, { color: palette.text }, style]}
       {...inputProps}

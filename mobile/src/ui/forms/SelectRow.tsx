@@ -14,7 +14,11 @@ export function PickerRow({
   ...labelProps
 }: FieldLabelProps & { valueText: string; onPress: () => void }) {
   return (
-    <PressableRow aria-label={`${labelProps.label}, ${valueText}`} onPress={onPress}>
+    <PressableRow
+      aria-label={`${labelProps.label}, ${valueText}`}
+      accessibilityHint={labelProps.error ?? labelProps.hint}
+      onPress={onPress}
+    >
       <FieldRow {...labelProps}>
         <Text variant="bodyStrong" align="right" numberOfLines={2} style={styles.value}>
           {valueText}

@@ -46,13 +46,14 @@ export function TextField({
   const frameStyle = isRow
     ? [styles.rowFrame, { width: ROW_FRAME_WIDTH * Math.min(fontScale, 1.4) }]
     : styles.stackedFrame;
+  const focusStyle = error ? styles.focusedInvalidFrame : styles.focusedFrame;
   const input = (
-    <View style={[styles.frame, frameStyle, isFocused && styles.focusedFrame, Boolean(error) && styles.invalidFrame]}>
+    <View style={[styles.frame, frameStyle, Boolean(error) && styles.invalidFrame, isFocused && focusStyle]}>
       {prefix ? <Text color="textSecondary">{prefix}</Text> : null}
       <BaseInput
         aria-label={label}
         aria-invalid={Boolean(error)}
-        accessibilityHint={hint}
+        accessibilityHint={error ?? hint}
         selectTextOnFocus={isRow}
         onChangeText={onChange}
         onFocus={() => setIsFocused(true)}
@@ -103,6 +104,7 @@ const useStyles = createStyles(palette => ({
   },
   focusedFrame: { borderColor: palette.primary, boxShadow: `0 0 0 1px ${palette.primary}` },
   invalidFrame: { borderColor: palette.danger },
+  focusedInvalidFrame: { boxShadow: `0 0 0 1px ${palette.danger}` },
   input: { flex: 1, alignSelf: 'stretch' },
   rowInput: { textAlign: 'right', fontFamily: fonts.semiBold },
   multilineInput: { minHeight: 92, paddingTop: spacing.md, paddingBottom: spacing.md, textAlignVertical: 'top' },
