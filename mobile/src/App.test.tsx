@@ -2,7 +2,7 @@ import { createTestShift } from '@locumfolio/domain/testing';
 import { createMemoryLocalStore } from '@locumfolio/sync/testing';
 import { act, screen } from '@testing-library/react-native';
 import * as financeTotals from '../../packages/domain/src/finance/totals';
-import { pressButton, pressControl, renderApp } from './testing';
+import { pressButton, pressControl, renderApp, typeText } from './testing';
 
 describe('navigation', () => {
   it.each(['Shifts', 'Practices', 'Invoices', 'Finance'])('opens the %s tab', async name => {
@@ -19,6 +19,25 @@ describe('navigation', () => {
   it('returns to the tabs from a deep link', async () => {
     await renderApp({ path: '/settings' });
     await pressButton('Back');
+    expect(await screen.findByRole('tab', { name: 'Home' })).toBeOnTheScreen();
+  });
+
+  it('keeps an open form when a notification opens the same screen for another record', async () => {
+    const shift = createTestShift();
+    const onOpen = jest.fn(() => () => {});
+    await renderApp({ path: '/shift', records: { shifts: [shift] }, services: { notifications: { onOpen } } });
+    await typeText('Notes', 'Room 4');
+    await act(async () => onOpen.mock.lastCall[0](`/shift/${shift.id}`));
+    await screen.findByRole('heading', { name: 'Edit shift' });
+    await pressButton('Close');
+    expect(await screen.findByLabelText('Notes')).toHaveDisplayValue('Room 4');
+  });
+
+  it('does not reopen the launch link at the next sign-in', async () => {
+    const app = await renderApp({ path: '/settings' });
+    const { id, email } = app.getData().profile;
+    await act(async () => app.setSession(null));
+    await act(async () => app.setSession({ userId: id, email }));
     expect(await screen.findByRole('tab', { name: 'Home' })).toBeOnTheScreen();
   });
 

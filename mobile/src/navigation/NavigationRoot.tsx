@@ -1,8 +1,8 @@
-import { darkPalette } from '@locumfolio/theme';
+import { darkPalette, sizes } from '@locumfolio/theme';
 import { DefaultTheme, NavigationContainer, type LinkingOptions } from '@react-navigation/native';
 import { createNativeStackNavigator, type NativeStackNavigationOptions } from '@react-navigation/native-stack';
 import { useMemo, type ReactNode } from 'react';
-import { Platform } from 'react-native';
+import { Dimensions, Platform } from 'react-native';
 import { useServices } from '../services/ServicesContext';
 import { useIsWide, usePalette } from '../ui';
 import { ConfirmationHost } from '../ui/overlays/ConfirmationHost';
@@ -13,7 +13,16 @@ import { ScreenLayer } from './ScreenLayer';
 
 export const RootStack = createNativeStackNavigator<RootParams>();
 
+/** The shorter side from which Android lets an app that asks for portrait rotate. */
+const MIN_TABLET_SIDE = 600;
+
 const DOCUMENT_TITLE = { formatter: () => 'Locumfolio' };
+
+/** True on a device whose window can cross the wide breakpoint, by rotation or in split view. */
+function isTablet(): boolean {
+  const { width, height } = Dimensions.get('screen');
+  return Math.min(width, height) >= MIN_TABLET_SIDE && Math.max(width, height) >= sizes.wideBreakpoint;
+}
 
 /**
  * Forms are ordinary cards that slide up, and dialogs are contained modals. A native modal would cover
@@ -23,7 +32,9 @@ export function useStackedScreenOptions(): (isForm?: boolean) => NativeStackNavi
   const isWide = useIsWide();
   return isForm => {
     // Browsers keep the covered screen laid out: under `display: none`, FlashList measures 0 and mounts every row.
-    if (isWide || Platform.OS === 'web') return { presentation: 'containedTransparentModal', animation: 'fade' };
+    // Tablets use one presentation at every width, because iOS cannot change it for a screen that is already open.
+    if (isWide || isTablet() || Platform.OS === 'web')
+      return { presentation: 'containedTransparentModal', animation: 'fade' };
     return isForm ? { animation: 'slide_from_bottom' } : {};
   };
 }

@@ -1,12 +1,13 @@
 import { useMemo, type ComponentType } from 'react';
 import { View } from 'react-native';
-import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useReceiptUploads } from '../features/expenses/useReceiptUploads';
 import { useNotificationSchedule } from '../features/notifications/useNotificationSchedule';
 import { ProfileSetupScreen } from '../features/settings/ProfileSetupScreen';
 import { SyncBanner } from '../features/sync/SyncBanner';
 import { useServices } from '../services/ServicesContext';
 import { useRecords } from '../store';
+import { useClaimLaunchUrl } from '../store/hooks';
 import { createSignedInLinking } from './linking';
 import { NavigationRoot, RootStack, useStackedScreenOptions } from './NavigationRoot';
 import { STACK_SCREENS, type StackScreenName } from './screens';
@@ -23,12 +24,11 @@ function BackgroundTasks() {
 
 export function SignedInNavigator() {
   const { notifications } = useServices();
-  const linking = useMemo(() => createSignedInLinking(notifications), [notifications]);
+  const claimLaunchUrl = useClaimLaunchUrl();
+  const linking = useMemo(() => createSignedInLinking(notifications, claimLaunchUrl), [notifications, claimLaunchUrl]);
   const hasProfile = useRecords(data => data.profile.name !== '');
   const getOptions = useStackedScreenOptions();
-  // The status bar's inset is taken here, above the banner, so the screens below must not take it again.
   const insets = useSafeAreaInsets();
-  const screenInsets = useMemo(() => ({ ...insets, top: 0 }), [insets]);
 
   function renderStackScreen(name: StackScreenName) {
     const { component, isForm } = STACK_SCREENS[name];
@@ -45,15 +45,13 @@ export function SignedInNavigator() {
     </View>
   );
   return (
-    <SafeAreaInsetsContext value={screenInsets}>
-      <NavigationRoot linking={linking} header={header}>
-        {hasProfile ? (
-          <RootStack.Screen name="Tabs" component={TabNavigator} />
-        ) : (
-          <RootStack.Screen name="ProfileSetup" component={ProfileSetupScreen} />
-        )}
-        {hasProfile ? STACK_SCREEN_NAMES.map(renderStackScreen) : renderStackScreen('Privacy')}
-      </NavigationRoot>
-    </SafeAreaInsetsContext>
+    <NavigationRoot linking={linking} header={header}>
+      {hasProfile ? (
+        <RootStack.Screen name="Tabs" component={TabNavigator} />
+      ) : (
+        <RootStack.Screen name="ProfileSetup" component={ProfileSetupScreen} />
+      )}
+      {hasProfile ? STACK_SCREEN_NAMES.map(renderStackScreen) : renderStackScreen('Privacy')}
+    </NavigationRoot>
   );
 }

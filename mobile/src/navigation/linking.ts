@@ -1,4 +1,4 @@
-import type { LinkingOptions } from '@react-navigation/native';
+import { getActionFromState, StackActions, type LinkingOptions } from '@react-navigation/native';
 import { mapValues } from 'es-toolkit';
 import { Linking } from 'react-native';
 import type { NotificationService } from '../services/types';
@@ -13,7 +13,10 @@ export const SIGNED_OUT_LINKING: LinkingOptions<RootParams> = {
 };
 
 /** Opens screens from URLs, deep links and tapped notifications, always with the tabs beneath them. */
-export function createSignedInLinking(notifications: NotificationService | null): LinkingOptions<RootParams> {
+export function createSignedInLinking(
+  notifications: NotificationService | null,
+  claimLaunchUrl: () => Promise<string | null>,
+): LinkingOptions<RootParams> {
   return {
     prefixes: [URL_SCHEME],
     config: {
@@ -28,7 +31,15 @@ export function createSignedInLinking(notifications: NotificationService | null)
     },
     async getInitialURL() {
       const launchPath = await notifications?.getLaunchPath();
-      return launchPath ? URL_SCHEME + launchPath : Linking.getInitialURL();
+      const launchUrl = await claimLaunchUrl();
+      return launchPath ? URL_SCHEME + launchPath : launchUrl;
+    },
+    // The default action reuses a screen of the same name, which would discard an open form without asking.
+    // @ts-expect-error -- The option's type omits stack actions, although the container dispatches any action.
+    getActionFromState(state, config) {
+      const action = getActionFromState(state, config);
+      const opensStackScreen = action?.type === 'NAVIGATE' && action.payload.name in STACK_SCREENS;
+      return opensStackScreen ? StackActions.push(action.payload.name, action.payload.params) : action;
     },
     subscribe(openUrl) {
       const linkSubscription = Linking.addEventListener('url', ({ url }) => openUrl(url));

@@ -7,11 +7,19 @@ import type { SessionState } from './sessionStore';
 export const SessionContext = createContext<StoreApi<SessionState> | null>(null);
 export const AccountContext = createContext<Account | null>(null);
 
-/** Returns the function that erases the account from this device and signs out. The caller confirms first. */
-export function useSignOut(): () => Promise<void> {
+function useSessionStore(): StoreApi<SessionState> {
   const store = use(SessionContext);
-  if (!store) throw new Error('useSignOut requires a SessionContext provider');
-  return store.getInitialState().signOut;
+  if (!store) throw new Error('useSessionStore requires a SessionContext provider');
+  return store;
+}
+
+/** Returns the function that erases the account from this device and signs out. The caller confirms first. */
+export function useSignOut(): SessionState['signOut'] {
+  return useSessionStore().getInitialState().signOut;
+}
+
+export function useClaimLaunchUrl(): SessionState['claimLaunchUrl'] {
+  return useSessionStore().getInitialState().claimLaunchUrl;
 }
 
 export function useAccount(): Account {

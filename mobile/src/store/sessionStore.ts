@@ -1,4 +1,5 @@
 import { Mutex } from 'es-toolkit';
+import { Linking } from 'react-native';
 import { createStore, type StoreApi } from 'zustand';
 import type { Services, Session, Unsubscribe } from '../services/types';
 import { openAccount, type Account } from './accountStore';
@@ -15,12 +16,21 @@ export interface SessionState {
   start: () => Unsubscribe;
   /** Erases the account from this device, then ends the auth session. */
   signOut: () => Promise<void>;
+  /** Resolves with the link that launched the app on the first call only, as the system keeps reporting it. */
+  claimLaunchUrl: () => Promise<string | null>;
 }
 
 export function createSessionStore(services: Services): StoreApi<SessionState> {
   // Transitions run one at a time, so one account is fully closed before the next opens.
   const mutex = new Mutex();
   let account: Account | null = null;
+  let isLaunchUrlClaimed = false;
+
+  async function claimLaunchUrl() {
+    if (isLaunchUrlClaimed) return null;
+    isLaunchUrlClaimed = true;
+    return Linking.getInitialURL();
+  }
 
   return createStore<SessionState>(set => {
     async function runTransition(transition: () => Promise<SessionStage>): Promise<void> {
@@ -71,6 +81,6 @@ export function createSessionStore(services: Services): StoreApi<SessionState> {
       };
     }
 
-    return { stage: { name: 'loading' }, start, signOut };
+    return { stage: { name: 'loading' }, start, signOut, claimLaunchUrl };
   });
 }

@@ -44,5 +44,7 @@ export { Text } from './Text';
 export { createStyles, getPracticeColors, useIsCompact, useIsWide, usePalette, type ColorName } from './theme';
 export { IconTile, PracticeAvatar } from './Tile';
 export { Touchable } from './Touchable';
+export { useAndroidBack } from './useAndroidBack';
+export { useAnnouncement } from './useAnnouncement';
 export { usePendingAction } from './usePendingAction';
 export { usePdf } from './usePdf';

@@ -1,6 +1,6 @@
-import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useState } from 'react';
-import { BackHandler, Platform } from 'react-native';
+import { useIsFocused } from '@react-navigation/native';
+import { useState } from 'react';
+import { useAndroidBack } from '../../ui';
 import { CodeStep } from './CodeStep';
 import { EmailStep } from './EmailStep';
 import { SignInLayout } from './SignInLayout';
@@ -10,19 +10,9 @@ export function SignInScreen() {
     step: 'email',
     email: '',
   });
-  const showEmailStep = useCallback(() => setProgress(progress => ({ ...progress, step: 'email' })), []);
-
-  // Without this, Android's back button would leave the app from the code step.
-  useFocusEffect(
-    useCallback(() => {
-      if (step !== 'code' || Platform.OS !== 'android') return;
-      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-        showEmailStep();
-        return true;
-      });
-      return () => subscription.remove();
-    }, [showEmailStep, step]),
-  );
+  const isFocused = useIsFocused();
+  const showEmailStep = () => setProgress({ step: 'email', email });
+  useAndroidBack(isFocused && step === 'code' ? showEmailStep : undefined);
 
   return (
     <SignInLayout hasIntroduction={step === 'email'}>

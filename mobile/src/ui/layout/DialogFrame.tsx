@@ -1,6 +1,7 @@
 import { radii, shadows, sizes, spacing } from '@locumfolio/theme';
 import type { ReactNode } from 'react';
 import { Pressable, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStyles } from '../theme';
 
 interface Props {
@@ -14,8 +15,9 @@ interface Props {
 export function DialogFrame({ onClose, placement = 'center', style, children }: Props) {
   const styles = useStyles();
   const isCentered = placement === 'center';
+  const paddingBottom = spacing.xl + useSafeAreaInsets().bottom;
   return (
-    <View style={[styles.scrim, isCentered ? styles.centeredScrim : styles.bottomScrim]}>
+    <View style={[styles.scrim, isCentered ? [styles.centeredScrim, { paddingBottom }] : styles.bottomScrim]}>
       <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
       <View style={[styles.panel, !isCentered && styles.bottomPanel, style]}>{children}</View>
     </View>

@@ -3,6 +3,7 @@ import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flas
 import type { ReactNode, Ref } from 'react';
 import { StyleSheet } from 'react-native';
 import { useContentPadding, useRefreshControl } from './contentContext';
+import { useKeyboardHeight } from './keyboard';
 import { Stack } from './Stack';
 
 interface Props<Item> extends Omit<FlashListProps<Item>, 'ListHeaderComponent'> {
@@ -16,14 +17,16 @@ const NO_SCROLL_ANCHORING = { disabled: true };
 
 /** The virtualised body of a `Page` or `TabPage` that has `scroll={false}`. */
 export function List<Item>({ header, ...listProps }: Props<Item>) {
+  const padding = useContentPadding();
+  // `automaticallyAdjustKeyboardInsets` would do this on iOS only.
+  const paddingBottom = padding.paddingBottom + useKeyboardHeight();
   return (
     <FlashList
       ListHeaderComponent={header ? <Stack style={styles.header}>{header}</Stack> : null}
-      contentContainerStyle={useContentPadding()}
+      contentContainerStyle={{ ...padding, paddingBottom }}
       refreshControl={useRefreshControl()}
       maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
       keyboardShouldPersistTaps="handled"
-      automaticallyAdjustKeyboardInsets
       {...listProps}
     />
   );

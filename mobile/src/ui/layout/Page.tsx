@@ -1,14 +1,15 @@
 import { sizes, spacing } from '@locumfolio/theme';
-import { useNavigation } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import X from 'lucide-react-native/icons/x';
-import { useState, type ReactNode } from 'react';
+import { use, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from '../IconButton';
 import { Text } from '../Text';
 import { createStyles, useIsWide } from '../theme';
-import { BottomInsetContext, usePageGutter } from './contentContext';
+import { useAndroidBack } from '../useAndroidBack';
+import { BottomInsetContext, TopInsetContext, usePageGutter } from './contentContext';
 import { DialogFrame } from './DialogFrame';
 import { KeyboardFooter } from './keyboard';
 import { ScrollContent } from './ScrollContent';
@@ -46,9 +47,10 @@ export function Page({
   const navigation = useNavigation();
   const isWide = useIsWide();
   const gutter = usePageGutter();
-  const safeAreaInsets = useSafeAreaInsets();
+  const safeAreaInsets = { top: use(TopInsetContext), bottom: useSafeAreaInsets().bottom };
   const insets = isWide ? { top: 0, bottom: 0 } : safeAreaInsets;
   const [footerHeight, setFooterHeight] = useState(0);
+  useAndroidBack(useIsFocused() ? onBack : undefined);
 
   function closePage() {
     if (leading !== 'none') navigation.goBack();

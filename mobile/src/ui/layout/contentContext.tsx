@@ -5,6 +5,9 @@ import { useIsWide, usePalette } from '../theme';
 
 export const TAB_BAR_HEIGHT = 64;
 
+/** The height that a page must keep clear for the status bar. It is 0 where a view above the stack does so. */
+export const TopInsetContext = createContext(0);
+
 /** The height that scrolling content must keep clear at its end, for the tab bar or the home indicator. */
 export const BottomInsetContext = createContext(0);
 

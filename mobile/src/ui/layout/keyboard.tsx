@@ -1,9 +1,14 @@
 import { spacing } from '@locumfolio/theme';
 import type { ReactNode } from 'react';
 import type { ScrollViewProps } from 'react-native';
-import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
+import { KeyboardAwareScrollView, KeyboardStickyView, useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useIsWide } from '../theme';
+
+/** The height of the window that the keyboard covers. Neither platform resizes an edge-to-edge window for it. */
+export function useKeyboardHeight(): number {
+  return useKeyboardState(state => (state.isVisible ? state.height : 0));
+}
 
 /** Keeps the focused field visible above the keyboard and a footer of `footerHeight`. */
 export function KeyboardScrollView({ footerHeight, ...scrollViewProps }: ScrollViewProps & { footerHeight: number }) {

@@ -1,20 +1,40 @@
 import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
-import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { createContext, use, useEffect, useState, type Dispatch, type ReactNode, type SetStateAction } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 
+const SetSheetCountContext = createContext<Dispatch<SetStateAction<number>> | null>(null);
+
 /** Hosts sheets. Their content renders here, so it sees only the contexts above this provider. */
 export function OverlayProvider({ children }: { children: ReactNode }) {
+  const [sheetCount, setSheetCount] = useState(0);
   return (
-    <GestureHandlerRootView style={styles.root}>
+    <GestureHandlerRootView style={styles.fill}>
       <KeyboardProvider>
-        <BottomSheetModalProvider>{children}</BottomSheetModalProvider>
+        <SetSheetCountContext value={setSheetCount}>
+          <BottomSheetModalProvider>
+            {/* If it were collapsable, a change of `aria-hidden` would move the native stack to another parent view. */}
+            <View collapsable={false} aria-hidden={sheetCount > 0} style={styles.fill}>
+              {children}
+            </View>
+          </BottomSheetModalProvider>
+        </SetSheetCountContext>
       </KeyboardProvider>
     </GestureHandlerRootView>
   );
 }
 
+/** Wraps a sheet in the portal, and hides the screens beneath it from screen readers while it shows. */
+export function SheetContainer({ children }: { children?: ReactNode }) {
+  const setSheetCount = use(SetSheetCountContext);
+  useEffect(() => {
+    setSheetCount?.(count => count + 1);
+    return () => setSheetCount?.(count => count - 1);
+  }, [setSheetCount]);
+  return children;
+}
+
 const styles = StyleSheet.create({
-  root: { flex: 1 },
+  fill: { flex: 1 },
 });

@@ -8,6 +8,7 @@ import { useStore } from 'zustand';
 import { useServices } from '../../services/ServicesContext';
 import { Icon } from '../Icon';
 import { TAB_BAR_HEIGHT } from '../layout/contentContext';
+import { useKeyboardHeight } from '../layout/keyboard';
 import { Text } from '../Text';
 import { createStyles } from '../theme';
 import { Touchable } from '../Touchable';
@@ -22,7 +23,8 @@ export function ToastHost() {
   const services = useServices();
   const store = useFeedbackStore();
   const toast = useStore(store, state => state.toast);
-  const paddingBottom = useSafeAreaInsets().bottom + TAB_BAR_HEIGHT + spacing.xl;
+  // The tab bar's height also clears a page's footer, which moves up with the keyboard.
+  const paddingBottom = Math.max(useSafeAreaInsets().bottom, useKeyboardHeight()) + TAB_BAR_HEIGHT + spacing.xl;
   const tone = toast?.tone ?? 'success';
 
   useEffect(() => {

@@ -1,0 +1,52 @@
+import { createTestShift, TEST_PRACTICE_ID } from '@locumfolio/domain/testing';
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { configureReanimatedLogger, ReanimatedLogLevel } from 'react-native-reanimated';
+import { pressButton, renderApp } from '../../testing';
+
+// The library's mock renders a sheet in place. These tests need its real portal, but not its native scroll view.
+jest.mock('@gorhom/bottom-sheet', () => ({
+  ...jest.requireActual('@gorhom/bottom-sheet'),
+  BottomSheetScrollView: require('react-native').ScrollView,
+}));
+
+// The library passes dependency arrays to Reanimated's hooks, which warn about each one on iOS and Android.
+configureReanimatedLogger({ level: ReanimatedLogLevel.error });
+
+async function openNationSheet() {
+  const onOpen = jest.fn(() => () => {});
+  await renderApp({ path: '/settings/pension', services: { notifications: { onOpen } } });
+  await pressButton(/^Nation/);
+  await screen.findByRole('radio', { name: 'Wales' });
+  return { tapNotification: (path: string) => act(async () => onOpen.mock.lastCall[0](path)) };
+}
+
+function waitForSheetRemoval() {
+  return waitFor(() => expect(screen.queryByRole('radio', { name: 'Wales' })).not.toBeOnTheScreen());
+}
+
+it('hides the screen beneath from screen readers', async () => {
+  await openNationSheet();
+  expect(screen.queryByRole('button', { name: 'Save settings' })).not.toBeOnTheScreen();
+});
+
+it('is removed when it closes before its opening animation has started', async () => {
+  await openNationSheet();
+  await pressButton('Close');
+  await waitForSheetRemoval();
+  expect(screen.getByRole('button', { name: 'Save settings' })).toBeOnTheScreen();
+});
+
+it('closes when a notification opens another screen', async () => {
+  const { tapNotification } = await openNationSheet();
+  await tapNotification('/privacy');
+  await waitForSheetRemoval();
+  expect(screen.getByRole('heading', { name: 'Privacy' })).toBeOnTheScreen();
+});
+
+it('opens a confirmation after the menu that requested it', async () => {
+  await renderApp({ path: `/practice/${TEST_PRACTICE_ID}`, records: { shifts: [createTestShift()] } });
+  await pressButton('More');
+  await pressButton('Delete practice');
+  expect(await screen.findByRole('button', { name: 'Archive practice' })).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Delete practice' })).not.toBeOnTheScreen();
+});

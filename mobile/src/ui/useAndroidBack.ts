@@ -1,0 +1,17 @@
+import { useEffect, useEffectEvent } from 'react';
+import { BackHandler, Platform } from 'react-native';
+
+/** While `onBack` is defined, Android's back button calls it. The handler that was enabled last takes priority. */
+export function useAndroidBack(onBack: (() => void) | undefined): void {
+  const isEnabled = onBack !== undefined && Platform.OS === 'android';
+  const handleBackPress = useEffectEvent(() => {
+    onBack?.();
+    return true;
+  });
+
+  useEffect(() => {
+    if (!isEnabled) return;
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => handleBackPress());
+    return () => subscription.remove();
+  }, [isEnabled]);
+}
