@@ -1,4 +1,4 @@
-import { listShiftsByDate, type Shift } from '@locumfolio/domain';
+import { listShiftsFromDate, type Shift } from '@locumfolio/domain';
 import { useRecords } from '../../store';
 import { RowGroup } from '../../ui';
 import { ShiftRow } from '../shifts/ShiftRow';
@@ -8,7 +8,8 @@ const ROW_COUNT = 4;
 
 export function LaterShifts({ nextShift }: { nextShift: Shift }) {
   const openShift = useOpenShift();
-  const shifts = useRecords(data => listShiftsByDate(data.shifts));
+  const allShifts = useRecords(data => data.shifts);
+  const shifts = listShiftsFromDate(allShifts, nextShift.date);
   const laterShifts = shifts
     .slice(shifts.indexOf(nextShift) + 1)
     .filter(shift => !shift.cancelled)

@@ -2,7 +2,7 @@ import {
   addMonths,
   formatMonth,
   getMonth,
-  groupShifts,
+  groupByKey,
   listCalendarWeeks,
   summarizeMonth,
   type IsoDate,
@@ -32,7 +32,7 @@ interface Props {
 export function MonthCalendar({ month, onMonthChange, shifts, selectedDates, isMultiSelect, onPressDate }: Props) {
   const isWide = useIsWide();
   const monthShifts = useMemo(() => shifts.filter(shift => getMonth(shift.date) === month), [shifts, month]);
-  const shiftsByDate = groupShifts(monthShifts, shift => shift.date);
+  const shiftsByDate = groupByKey(monthShifts, shift => shift.date);
   return (
     <Card style={styles.card}>
       <PeriodStepper

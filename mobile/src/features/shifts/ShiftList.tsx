@@ -64,7 +64,7 @@ interface Props {
 export function ShiftList({ shifts, initialDate, header, emptyState }: Props) {
   const openShift = useOpenShift();
   const items = useMemo(() => listDiaryItems(shifts), [shifts]);
-  const headingIndexes = useMemo(() => items.flatMap((item, index) => (item.kind === 'month' ? index : [])), [items]);
+  const headingIndexes = useMemo(() => [...items.keys()].filter(index => items[index]?.kind === 'month'), [items]);
   const [startIndex] = useState(() => (initialDate ? findDiaryStartIndex(items, initialDate) : 0));
 
   const renderItem = useCallback(

@@ -1,4 +1,5 @@
 export * from './dates';
+export * from './groupByKey';
 export * from './inputFields';
 export * from './memoizeByReference';
 export * from './money';

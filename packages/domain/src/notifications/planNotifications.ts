@@ -5,7 +5,7 @@ import { getInvoicePracticeName, listUnpaidInvoices } from '../invoices/invoiceL
 import { getInvoiceBalancePence } from '../invoices/invoiceStatus';
 import { listPensionDeadlines, type PensionDeadlineTarget } from '../pension';
 import type { AccountData } from '../records/accountData';
-import { formatTimeRange, listShiftsByDate } from '../shifts';
+import { formatTimeRange, listShiftsFromDate } from '../shifts';
 
 /** Android allows 50 pending notifications and iOS 64. Later ones are planned as earlier ones pass. */
 export const MAX_PLANNED_NOTIFICATIONS = 48;
@@ -27,8 +27,8 @@ export interface PlannedNotification {
 function planShiftReminders({ shifts, practices }: AccountData, now: number): PlannedNotification[] {
   const { date: today, time } = convertToUkTime(now);
   const firstShiftDate = addDays(today, time < SHIFT_REMINDER_TIME ? 1 : 2);
-  return listShiftsByDate(shifts)
-    .filter(shift => shift.date >= firstShiftDate && !shift.cancelled)
+  return listShiftsFromDate(shifts, firstShiftDate)
+    .filter(shift => !shift.cancelled)
     .slice(0, MAX_PLANNED_NOTIFICATIONS)
     .map(shift => ({
       id: `shift-${shift.id}`,

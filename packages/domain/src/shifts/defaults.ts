@@ -1,12 +1,13 @@
 import { createRecordFields, type ActionContext } from '../actions/action';
 import type { IsoDate } from '../core/dates';
+import { groupByKey } from '../core/groupByKey';
 import { memoizeByReference } from '../core/memoizeByReference';
 import type { AccountData } from '../records/accountData';
 import type { Practice } from '../records/practice';
 import type { RateType, Shift } from '../records/shift';
 import { calculateShiftAmounts } from './amounts';
 import { formatTimeRange, type DatedTimeRange, type TimeRange } from './duration';
-import { groupShifts, listPracticeShifts, listShiftsOnDate } from './indexes';
+import { listPracticeShifts, listShiftsOnDate } from './indexes';
 
 const RECENT_SHIFT_COUNT = 20;
 
@@ -29,7 +30,7 @@ function listRecentShifts(data: AccountData, practiceId: string): readonly Shift
 
 /** Returns the distinct times of the practice's recent shifts, most frequent first and then latest first. */
 export function listUsualPatterns(data: AccountData, practiceId: string): ShiftPattern[] {
-  return [...groupShifts(listRecentShifts(data, practiceId), formatTimeRange).values()]
+  return [...groupByKey(listRecentShifts(data, practiceId), formatTimeRange).values()]
     .sort((left, right) => right.length - left.length)
     .flatMap(group => group.slice(0, 1))
     .map(({ start, end, breakMinutes, rateType }) => ({ start, end, breakMinutes, rateType }));

@@ -1,8 +1,8 @@
 import { chunk, range } from 'es-toolkit';
 import { getMonth, getMonthRange, getWeekday, type IsoDate, type IsoMonth } from '../core/dates';
+import { groupByKey } from '../core/groupByKey';
 import type { Shift } from '../records/shift';
 import { sumEarnedPence } from './amounts';
-import { groupShifts } from './indexes';
 
 const DAYS_PER_WEEK = 7;
 const UPCOMING_SHIFTS_IN_VIEW = 3;
@@ -30,23 +30,24 @@ export function summarizeMonth(month: IsoMonth, shifts: readonly Shift[]): Month
 
 /** Flattens `shifts`, which are earliest first, into month headings and shifts, latest first. */
 export function listDiaryItems(shifts: readonly Shift[]): DiaryItem[] {
-  const shiftsByMonth = groupShifts([...shifts].reverse(), shift => getMonth(shift.date));
-  return [...shiftsByMonth].flatMap(([month, monthShifts]): DiaryItem[] => [
-    { kind: 'month', ...summarizeMonth(month, monthShifts) },
-    ...monthShifts.map((shift, index): DiaryItem => ({
-      kind: 'shift',
-      shift,
-      isFirst: index === 0,
-      isLast: index === monthShifts.length - 1,
-    })),
-  ]);
+  const items: DiaryItem[] = [];
+  for (const [month, monthShifts] of groupByKey([...shifts].reverse(), shift => getMonth(shift.date))) {
+    items.push({ kind: 'month', ...summarizeMonth(month, monthShifts) });
+    monthShifts.forEach((shift, index) =>
+      items.push({ kind: 'shift', shift, isFirst: index === 0, isLast: index === monthShifts.length - 1 }),
+    );
+  }
+  return items;
 }
 
 /** Returns the index at which to open `items` so that the next few shifts and the latest past ones are in view. */
 export function findDiaryStartIndex(items: readonly DiaryItem[], today: IsoDate): number {
-  const upcomingIndexes = items.flatMap((item, index) =>
-    item.kind === 'shift' && item.shift.date >= today ? index : [],
-  );
+  const upcomingIndexes: number[] = [];
+  for (const [index, item] of items.entries()) {
+    if (item.kind !== 'shift') continue;
+    if (item.shift.date < today) break;
+    upcomingIndexes.push(index);
+  }
   return upcomingIndexes.length > UPCOMING_SHIFTS_IN_VIEW ? (upcomingIndexes.at(-UPCOMING_SHIFTS_IN_VIEW) ?? 0) : 0;
 }
 

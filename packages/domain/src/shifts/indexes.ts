@@ -1,7 +1,9 @@
 import { addDays, getMonth, type IsoDate, type IsoMonth } from '../core/dates';
+import { groupByKey } from '../core/groupByKey';
 import { memoizeByReference } from '../core/memoizeByReference';
 import { compareStrings } from '../core/text';
 import { convertToUkTime } from '../core/times';
+import { groupRecordsByMonth } from '../finance/recordsInRange';
 import type { AccountData } from '../records/accountData';
 import type { Shift } from '../records/shift';
 import { getShiftTimestamps } from './duration';
@@ -10,7 +12,7 @@ type ShiftCollection = AccountData['shifts'];
 
 const NO_SHIFTS: readonly Shift[] = [];
 
-/** Orders by date and start time. The id breaks ties, so every device shows the same order. */
+/** The order of every list below: by date and start time. The id breaks ties, so every device shows the same order. */
 export function compareShifts(left: Shift, right: Shift): number {
   return (
     compareStrings(left.date, right.date) ||
@@ -19,36 +21,33 @@ export function compareShifts(left: Shift, right: Shift): number {
   );
 }
 
-/** Groups `shifts` by `getKey`, keeping their order. */
-export function groupShifts(shifts: readonly Shift[], getKey: (shift: Shift) => string): Map<string, Shift[]> {
-  const groups = new Map<string, Shift[]>();
-  for (const shift of shifts) {
-    const key = getKey(shift);
-    const group = groups.get(key);
-    if (group) group.push(shift);
-    else groups.set(key, [shift]);
-  }
-  return groups;
-}
+// Every saved shift invalidates these indexes, so a group is sorted only when something reads it.
+const sortShifts = memoizeByReference((shifts: readonly Shift[]): readonly Shift[] => [...shifts].sort(compareShifts));
 
-/** Returns every shift, earliest first. The lists below keep this order. */
-export const listShiftsByDate = memoizeByReference((shifts: ShiftCollection): readonly Shift[] =>
-  [...shifts.values()].sort(compareShifts),
+const getPracticeIndex = memoizeByReference((shifts: ShiftCollection) =>
+  groupByKey(shifts.values(), shift => shift.practiceId),
 );
 
-function createShiftIndex(getKey: (shift: Shift) => string) {
-  return memoizeByReference((shifts: ShiftCollection) => groupShifts(listShiftsByDate(shifts), getKey));
-}
-
-const getPracticeIndex = createShiftIndex(shift => shift.practiceId);
-const getMonthIndex = createShiftIndex(shift => getMonth(shift.date));
-
 export function listPracticeShifts(shifts: ShiftCollection, practiceId: string): readonly Shift[] {
-  return getPracticeIndex(shifts).get(practiceId) ?? NO_SHIFTS;
+  return sortShifts(getPracticeIndex(shifts).get(practiceId) ?? NO_SHIFTS);
 }
 
 export function listShiftsInMonth(shifts: ShiftCollection, month: IsoMonth): readonly Shift[] {
-  return getMonthIndex(shifts).get(month) ?? NO_SHIFTS;
+  return sortShifts(groupRecordsByMonth(shifts).get(month) ?? NO_SHIFTS);
+}
+
+function listShiftsInMonths(shifts: ShiftCollection, months: IsoMonth[]): Shift[] {
+  return NO_SHIFTS.concat(...months.sort(compareStrings).map(month => listShiftsInMonth(shifts, month)));
+}
+
+export const listShiftsByDate = memoizeByReference((shifts: ShiftCollection): readonly Shift[] =>
+  listShiftsInMonths(shifts, [...groupRecordsByMonth(shifts).keys()]),
+);
+
+/** Returns the shifts dated `startDate` or later. */
+export function listShiftsFromDate(shifts: ShiftCollection, startDate: IsoDate): readonly Shift[] {
+  const months = [...groupRecordsByMonth(shifts).keys()].filter(month => month >= getMonth(startDate));
+  return listShiftsInMonths(shifts, months).filter(shift => shift.date >= startDate);
 }
 
 export function listShiftsOnDate(shifts: ShiftCollection, date: IsoDate): readonly Shift[] {
@@ -56,13 +55,13 @@ export function listShiftsOnDate(shifts: ShiftCollection, date: IsoDate): readon
 }
 
 export const listDraftShifts = memoizeByReference((shifts: ShiftCollection): readonly Shift[] =>
-  listShiftsByDate(shifts).filter(shift => shift.status === 'draft'),
+  [...shifts.values()].filter(shift => shift.status === 'draft').sort(compareShifts),
 );
 
 /** Returns the earliest uncancelled shift that has not ended by `now`, in epoch milliseconds. */
 export function findNextShift(shifts: ShiftCollection, now: number): Shift | undefined {
   const yesterday = addDays(convertToUkTime(now).date, -1);
-  return listShiftsByDate(shifts).find(
-    shift => shift.date >= yesterday && !shift.cancelled && getShiftTimestamps(shift).endTimestamp > now,
+  return listShiftsFromDate(shifts, yesterday).find(
+    shift => !shift.cancelled && getShiftTimestamps(shift).endTimestamp > now,
   );
 }
