@@ -80,3 +80,25 @@ test('scrolls to a shift that was saved far from today', async ({ page, openAcco
   await page.getByRole('button', { name: 'Save shift' }).click();
   await expect(page.getByRole('button', { name: /^Wed 2 Dec, Fernhollow Surgery, 14:00/ })).toBeInViewport();
 });
+
+test('scrolls to a shift that was saved while the diary was hidden', async ({ page, openAccount }) => {
+  await openAccount({ shifts: dailyShifts });
+  await page.getByRole('tab', { name: 'Shifts' }).click();
+  await page.getByRole('tab', { name: 'Home' }).click();
+  await page.getByRole('button', { name: 'Add shift' }).click();
+  await page.getByLabel('Date', { exact: true }).fill('2026-12-02');
+  await page.getByRole('radio', { name: 'Afternoon' }).click();
+  await page.getByRole('button', { name: 'Save shift' }).click();
+  await page.getByRole('tab', { name: 'Shifts' }).click();
+  await expect(page.getByRole('button', { name: /^Wed 2 Dec, Fernhollow Surgery, 14:00/ })).toBeInViewport();
+});
+
+test('keeps the diary in position while another tab is open', async ({ page, openAccount }) => {
+  await openAccount({ shifts: dailyShifts });
+  await page.getByRole('tab', { name: 'Shifts' }).click();
+  const row = page.getByRole('button', { name: /^Sat 9 Jan,/ });
+  await expect(row).toBeInViewport();
+  await page.getByRole('tab', { name: 'Finance' }).click();
+  await page.getByRole('tab', { name: 'Shifts' }).click();
+  await expect(row).toBeInViewport();
+});

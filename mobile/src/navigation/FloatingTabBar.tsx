@@ -1,9 +1,31 @@
 import { radii, shadows, sizes, spacing } from '@locumfolio/theme';
+import { memo } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStyles, Icon, Text, Touchable } from '../ui';
 import { TAB_BAR_HEIGHT } from '../ui/layout/contentContext';
 import { TAB_ITEMS, type TabBarProps } from './tabItems';
+
+type TabButtonProps = (typeof TAB_ITEMS)[number] & Pick<TabBarProps, 'onSelect'> & { isSelected: boolean };
+
+const TabButton = memo(function TabButton({ name, icon, isSelected, onSelect }: TabButtonProps) {
+  const styles = useStyles();
+  const color = isSelected ? 'primary' : 'textSecondary';
+  return (
+    <Touchable
+      role="tab"
+      aria-label={name}
+      aria-selected={isSelected}
+      onPress={() => onSelect(name)}
+      style={styles.tab}
+    >
+      <Icon icon={icon} color={color} size={22} />
+      <Text variant="micro" color={color} maxFontSizeMultiplier={1.15}>
+        {name}
+      </Text>
+    </Touchable>
+  );
+});
 
 export function FloatingTabBar({ selectedName, onSelect }: TabBarProps) {
   const styles = useStyles();
@@ -12,24 +34,9 @@ export function FloatingTabBar({ selectedName, onSelect }: TabBarProps) {
     <View role="navigation" style={[styles.container, { paddingBottom }]}>
       <View style={styles.backdrop} />
       <View role="tablist" style={styles.bar}>
-        {TAB_ITEMS.map(({ name, icon }) => {
-          const color = name === selectedName ? 'primary' : 'textSecondary';
-          return (
-            <Touchable
-              key={name}
-              role="tab"
-              aria-label={name}
-              aria-selected={name === selectedName}
-              onPress={() => onSelect(name)}
-              style={styles.tab}
-            >
-              <Icon icon={icon} color={color} size={22} />
-              <Text variant="micro" color={color} maxFontSizeMultiplier={1.15}>
-                {name}
-              </Text>
-            </Touchable>
-          );
-        })}
+        {TAB_ITEMS.map(item => (
+          <TabButton key={item.name} {...item} isSelected={item.name === selectedName} onSelect={onSelect} />
+        ))}
       </View>
     </View>
   );

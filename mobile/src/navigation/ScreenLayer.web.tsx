@@ -2,9 +2,17 @@ import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useEffect, useRef, type CSSProperties, type FocusEvent, type KeyboardEvent, type ReactNode } from 'react';
 
 const LAYER_STYLE: CSSProperties = { display: 'flex', flexDirection: 'column', flex: 1, minHeight: 0, outline: 'none' };
+// Unlike `display: none`, this keeps the sizes that FlashList has measured.
+const HIDDEN_LAYER_STYLE: CSSProperties = { ...LAYER_STYLE, contentVisibility: 'hidden' };
+
+interface Props {
+  children: ReactNode;
+  isDismissible?: boolean;
+  isHidden?: boolean;
+}
 
 /** Keeps keyboard focus out of a covered screen and restores it on return. With `isDismissible`, Escape goes back. */
-export function ScreenLayer({ children, isDismissible }: { children: ReactNode; isDismissible?: boolean }) {
+export function ScreenLayer({ children, isDismissible, isHidden }: Props) {
   const navigation = useNavigation();
   const isFocused = useIsFocused();
   const layerRef = useRef<HTMLDivElement>(null);
@@ -31,7 +39,7 @@ export function ScreenLayer({ children, isDismissible }: { children: ReactNode; 
       ref={layerRef}
       inert={!isFocused}
       tabIndex={-1}
-      style={LAYER_STYLE}
+      style={isHidden ? HIDDEN_LAYER_STYLE : LAYER_STYLE}
       onFocus={handleFocus}
       onKeyUpCapture={handleKeyUp}
     >

@@ -1,4 +1,5 @@
 import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import { useCallback } from 'react';
 import { Platform } from 'react-native';
 import { FinanceScreen } from '../features/finance/FinanceScreen';
 import { HomeScreen } from '../features/home/HomeScreen';
@@ -10,25 +11,27 @@ import { useIsWide } from '../ui';
 import { RefreshContext } from '../ui/layout/contentContext';
 import { FloatingTabBar } from './FloatingTabBar';
 import type { TabParams } from './routes';
-import { ScreenLayer } from './ScreenLayer';
 import { Sidebar } from './Sidebar';
+import { TabLayer } from './TabLayer';
 
 const Tab = createBottomTabNavigator<TabParams>();
 
 function TabBar({ state, navigation }: BottomTabBarProps) {
   const Bar = useIsWide() ? Sidebar : FloatingTabBar;
-  return <Bar selectedName={state.routeNames[state.index]} onSelect={name => navigation.navigate(name)} />;
+  const selectTab = useCallback((name: string) => navigation.navigate(name), [navigation]);
+  return <Bar selectedName={state.routeNames[state.index]} onSelect={selectTab} />;
 }
 
 export function TabNavigator() {
   const isWide = useIsWide();
   const { engine } = useAccount();
+  const refresh = useCallback(() => engine.syncNow(), [engine]);
   return (
-    <RefreshContext value={() => engine.syncNow()}>
+    <RefreshContext value={refresh}>
       <Tab.Navigator
         backBehavior={Platform.OS === 'web' ? 'fullHistory' : 'firstRoute'}
         tabBar={props => <TabBar {...props} />}
-        screenLayout={({ children }) => <ScreenLayer>{children}</ScreenLayer>}
+        screenLayout={({ children }) => <TabLayer>{children}</TabLayer>}
         screenOptions={{ headerShown: false, freezeOnBlur: true, tabBarPosition: isWide ? 'left' : 'bottom' }}
       >
         <Tab.Screen name="Home" component={HomeScreen} />

@@ -1,5 +1,5 @@
 import type { AccountData, IsoDate } from '@locumfolio/domain';
-import { createContext, use } from 'react';
+import { createContext, use, useCallback } from 'react';
 import { useStore, type StoreApi } from 'zustand';
 import type { Account, AccountState } from './accountStore';
 import type { SessionState } from './sessionStore';
@@ -33,12 +33,20 @@ export function useAccountState<Value>(selector: (state: AccountState) => Value)
   return useStore(useAccount().store, selector);
 }
 
+function getLoadedData({ data }: Pick<AccountState, 'data'>): AccountData {
+  if (!data) throw new Error('Records were read before the first pull completed');
+  return data;
+}
+
 /** Selects from the account's records, under the same rule as `useAccountState`. */
 export function useRecords<Value>(selector: (data: AccountData) => Value): Value {
-  return useAccountState(({ data }) => {
-    if (!data) throw new Error('useRecords was called before the first pull completed');
-    return selector(data);
-  });
+  return useAccountState(state => selector(getLoadedData(state)));
+}
+
+/** Returns a function that reads the latest records, for handlers and initial values. Edits cause no re-render. */
+export function useGetAccountData(): () => AccountData {
+  const { engine } = useAccount();
+  return useCallback(() => getLoadedData(engine.getSnapshot()), [engine]);
 }
 
 /** Re-renders after every edit. Prefer `useRecords` where one collection is enough. */

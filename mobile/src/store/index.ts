@@ -1,2 +1,11 @@
-export { useAccount, useAccountData, useAccountState, useIsFlagged, useRecords, useSignOut, useToday } from './hooks';
+export {
+  useAccount,
+  useAccountData,
+  useAccountState,
+  useGetAccountData,
+  useIsFlagged,
+  useRecords,
+  useSignOut,
+  useToday,
+} from './hooks';
 export { useDispatch } from './useDispatch';

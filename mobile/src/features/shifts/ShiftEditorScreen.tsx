@@ -9,22 +9,21 @@ import {
 } from '@locumfolio/domain';
 import { useState } from 'react';
 import type { ScreenProps } from '../../navigation';
-import { useAccountData, useToday } from '../../store';
+import { useAccountData, useGetAccountData, useRecords, useToday } from '../../store';
 import { NotFoundPage } from '../../ui';
 import { PracticeStep } from './editor/PracticeStep';
 import { ShiftForm } from './editor/ShiftForm';
 import { ShiftDetails } from './ShiftDetails';
 
 function NewShift({ date, initialPracticeId }: { date: IsoDate; initialPracticeId?: string }) {
-  const data = useAccountData();
+  const getData = useGetAccountData();
   const [practice, setPractice] = useState(() => {
-    const activePractices = listActivePractices(data.practices);
-    return (
-      data.practices.get(initialPracticeId ?? '') ?? (activePractices.length === 1 ? activePractices[0] : undefined)
-    );
+    const { practices } = getData();
+    const activePractices = listActivePractices(practices);
+    return practices.get(initialPracticeId ?? '') ?? (activePractices.length === 1 ? activePractices[0] : undefined);
   });
   if (!practice) return <PracticeStep onSelect={setPractice} />;
-  return <ShiftForm defaultValues={createShiftFormValues(data, date, practice)} />;
+  return <ShiftForm defaultValues={createShiftFormValues(getData(), date, practice)} />;
 }
 
 function SavedShift({ shiftId }: { shiftId: string }) {
@@ -38,11 +37,11 @@ function SavedShift({ shiftId }: { shiftId: string }) {
 }
 
 export function ShiftEditorScreen({ route: { params } }: ScreenProps<'ShiftEditor'>) {
-  const data = useAccountData();
+  const getData = useGetAccountData();
   const today = useToday();
   const date = dateInput.safeParse(params?.date).data ?? today;
-  const original = data.shifts.get(params?.duplicateOfId ?? '');
+  const original = useRecords(data => data.shifts.get(params?.duplicateOfId ?? ''));
   if (params?.shiftId) return <SavedShift key={params.shiftId} shiftId={params.shiftId} />;
-  if (original) return <ShiftForm defaultValues={duplicateShiftFormValues(data, original, date)} />;
+  if (original) return <ShiftForm defaultValues={duplicateShiftFormValues(getData(), original, date)} />;
   return <NewShift date={date} initialPracticeId={params?.practiceId} />;
 }

@@ -7,7 +7,8 @@ import {
   timeInput,
   type ShiftRepeat,
 } from '@locumfolio/domain';
-import { useAccountData } from '../../../store';
+import { useMemo } from 'react';
+import { useGetAccountData } from '../../../store';
 import {
   Chip,
   ChipRow,
@@ -38,7 +39,8 @@ export function ScheduleFields({
   selectPreset,
   canRepeat = true,
 }: ShiftFormState & { canRepeat?: boolean }) {
-  const data = useAccountData();
+  const getData = useGetAccountData();
+  const presets = useMemo(() => listTimePresets(getData(), values.practiceId), [getData, values.practiceId]);
   const date = useFormField(form, 'date');
   const start = useFormField(form, 'start');
   const end = useFormField(form, 'end');
@@ -49,7 +51,7 @@ export function ScheduleFields({
   return (
     <>
       <ChipRow>
-        {listTimePresets(data, values.practiceId).map(preset => (
+        {presets.map(preset => (
           <Chip
             key={preset.label}
             label={preset.label}

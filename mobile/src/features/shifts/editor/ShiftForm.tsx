@@ -8,7 +8,7 @@ import {
   type ShiftWarning,
 } from '@locumfolio/domain';
 import { useDiscardGuard } from '../../../navigation';
-import { useAccountData, useDispatch } from '../../../store';
+import { useDispatch, useGetAccountData } from '../../../store';
 import { FormTextField, Notice, Page, useFeedback } from '../../../ui';
 import { ShiftMenu } from '../ShiftMenu';
 import { ClockChangeQuestion } from './ClockChangeQuestion';
@@ -28,7 +28,7 @@ function formatWarnings(warnings: readonly ShiftWarning[]): string {
 }
 
 export function ShiftForm({ shift, defaultValues }: { shift?: Shift; defaultValues: ShiftFormValues }) {
-  const data = useAccountData();
+  const getData = useGetAccountData();
   const dispatch = useDispatch();
   const { showToast, requestConfirmation } = useFeedback();
   const state = useShiftForm(defaultValues, shift);
@@ -48,7 +48,7 @@ export function ShiftForm({ shift, defaultValues }: { shift?: Shift; defaultValu
   const handleSave = form.handleSubmit(
     async fields => {
       const input = { ...fields, shiftId: shift?.id };
-      const warnings = listShiftWarnings(data, input);
+      const warnings = listShiftWarnings(getData(), input);
       if (warnings.length > 0 && !(await acceptWarnings(warnings))) return;
       const result = await dispatch(saveShift, input, form);
       if (!result.ok) return;

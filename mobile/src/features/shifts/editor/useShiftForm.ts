@@ -12,18 +12,18 @@ import {
   type TimeRange,
 } from '@locumfolio/domain';
 import { useEffect } from 'react';
-import { useAccountData } from '../../../store';
+import { useGetAccountData } from '../../../store';
 import { useSchemaForm } from '../../../ui';
 
 export type ShiftFormState = ReturnType<typeof useShiftForm>;
 
 /** The editor's form, and the edits that change several fields at once. `shift` is absent for a new shift. */
 export function useShiftForm(defaultValues: ShiftFormValues, shift?: Shift) {
-  const data = useAccountData();
+  const getData = useGetAccountData();
   const form = useSchemaForm(shiftFormSchema, defaultValues);
   const values = form.watch();
   const { dirtyFields, isSubmitted } = form.formState;
-  const editor = { data, values, shift };
+  const getEditor = () => ({ data: getData(), values, shift });
 
   // An error on one field can be fixed in another, such as the end time's in the start time.
   useEffect(() => {
@@ -39,9 +39,9 @@ export function useShiftForm(defaultValues: ShiftFormValues, shift?: Shift) {
   return {
     form,
     values,
-    selectPractice: (practice: Practice) => applyChanges(getPracticeChanges(editor, practice, { hasOwnTimes })),
-    selectDate: (date: IsoDate) => applyChanges(getDateChanges(editor, date)),
-    selectPreset: (range: TimeRange) => applyChanges(getPresetChanges(editor, range)),
-    selectRateType: (rateType: RateType) => applyChanges(getRateTypeChanges(editor, rateType)),
+    selectPractice: (practice: Practice) => applyChanges(getPracticeChanges(getEditor(), practice, { hasOwnTimes })),
+    selectDate: (date: IsoDate) => applyChanges(getDateChanges(getEditor(), date)),
+    selectPreset: (range: TimeRange) => applyChanges(getPresetChanges(getEditor(), range)),
+    selectRateType: (rateType: RateType) => applyChanges(getRateTypeChanges(getEditor(), rateType)),
   };
 }
