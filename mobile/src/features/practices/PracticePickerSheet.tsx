@@ -26,25 +26,13 @@ interface Props {
   onClose: () => void;
 }
 
-/** Lists the active practices, and the selected one even if it is archived. */
-export function PracticePickerSheet({ title = 'Practice', selectedId, onSelect, onAdd, onClose }: Props) {
+function PracticeOptions({ selectedId, onSelect }: { selectedId?: string; onSelect: (practice: Practice) => void }) {
   const allPractices = useRecords(data => listPracticesByName(data.practices));
   const [query, setQuery] = useState('');
   const practices = allPractices.filter(practice => !practice.archived || practice.id === selectedId);
   const matchingPractices = searchPractices(practices, query);
-
-  function selectPractice(practice: Practice) {
-    onClose();
-    if (practice.id !== selectedId) onSelect(practice);
-  }
-
-  function addPractice() {
-    onClose();
-    onAdd();
-  }
-
   return (
-    <Sheet title={title} onClose={onClose}>
+    <>
       {practices.length > MAX_PRACTICES_WITHOUT_SEARCH && (
         <SearchField label="Search practices" value={query} onChange={setQuery} />
       )}
@@ -62,12 +50,31 @@ export function PracticePickerSheet({ title = 'Practice', selectedId, onSelect, 
                 subtitle={description}
                 leading={leading}
                 trailing={isSelected && <Icon icon={Check} color="primary" />}
-                onPress={() => selectPractice(practice)}
+                onPress={() => onSelect(practice)}
               />
             );
           })}
         </RowGroup>
       )}
+    </>
+  );
+}
+
+/** Lists the active practices, and the selected one even if it is archived. */
+export function PracticePickerSheet({ title = 'Practice', selectedId, onSelect, onAdd, onClose }: Props) {
+  function selectPractice(practice: Practice) {
+    onClose();
+    if (practice.id !== selectedId) onSelect(practice);
+  }
+
+  function addPractice() {
+    onClose();
+    onAdd();
+  }
+
+  return (
+    <Sheet title={title} onClose={onClose}>
+      <PracticeOptions selectedId={selectedId} onSelect={selectPractice} />
       <Button label="Add a practice" icon={Plus} variant="secondary" onPress={addPractice} />
     </Sheet>
   );

@@ -5,7 +5,8 @@ import { pressButton, renderApp } from '../../testing';
 
 // The library's mock renders a sheet in place. These tests need its real portal, but not its native scroll view.
 jest.mock('@gorhom/bottom-sheet', () => ({
-  ...jest.requireActual('@gorhom/bottom-sheet'),
+  // Metro bundles this source. The CommonJS build that Jest would pick has worklets that capture all of react-native.
+  ...jest.requireActual('@gorhom/bottom-sheet/src'),
   BottomSheetScrollView: require('react-native').ScrollView,
 }));
 
@@ -41,6 +42,15 @@ it('closes when a notification opens another screen', async () => {
   await tapNotification('/privacy');
   await waitForSheetRemoval();
   expect(screen.getByRole('heading', { name: 'Privacy' })).toBeOnTheScreen();
+});
+
+it('removes a toast that would cover it', async () => {
+  await renderApp({ path: `/practice/${TEST_PRACTICE_ID}` });
+  await pressButton('More');
+  await pressButton(/^Archive/);
+  await screen.findByText('Practice archived');
+  await pressButton('More');
+  expect(screen.queryByText('Practice archived')).not.toBeOnTheScreen();
 });
 
 it('opens a confirmation after the menu that requested it', async () => {

@@ -15,6 +15,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { TextInputComponentContext } from '../forms/BaseInput';
 import { createStyles } from '../theme';
 import { useAndroidBack } from '../useAndroidBack';
+import { useClearToastOnMount } from './feedbackStore';
 import { SheetContainer } from './OverlayProvider';
 import { SheetHeader, type SheetProps } from './SheetHeader';
 
@@ -53,6 +54,7 @@ export function Sheet({ title, onClose, children }: SheetProps) {
   const insets = useSafeAreaInsets();
   const { width, height } = useWindowDimensions();
   const modalRef = useRef<BottomSheetModal>(null);
+  useClearToastOnMount();
   useAndroidBack(onClose);
   useCloseOnNavigation(onClose);
 

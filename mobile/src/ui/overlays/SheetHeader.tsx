@@ -5,7 +5,10 @@ import { IconButton } from '../IconButton';
 import { Row } from '../layout/Stack';
 import { Text } from '../Text';
 
-/** A sheet is open while it is mounted. */
+/**
+ * A sheet is open while it is mounted. On phones its children receive new props one render late, which resets a
+ * controlled text input, so keep an input's state in a component inside the sheet.
+ */
 export interface SheetProps {
   title: string;
   onClose: () => void;

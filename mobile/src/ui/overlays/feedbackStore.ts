@@ -1,4 +1,4 @@
-import { createContext, use } from 'react';
+import { createContext, use, useEffect } from 'react';
 import { createStore, type StoreApi } from 'zustand';
 
 export interface Toast {
@@ -39,8 +39,7 @@ export function createFeedbackStore(): StoreApi<FeedbackState> {
           set({ confirmation: null });
           resolve(isConfirmed);
         };
-        // A toast would cover the sheet's buttons.
-        set({ toast: null, confirmation: { ...confirmation, respond } });
+        set({ confirmation: { ...confirmation, respond } });
       }),
   }));
 }
@@ -51,6 +50,12 @@ export function useFeedbackStore(): StoreApi<FeedbackState> {
   const store = use(FeedbackContext);
   if (!store) throw new Error('useFeedbackStore requires a FeedbackContext provider');
   return store;
+}
+
+/** Removes the toast when the calling sheet opens, because it would cover the sheet's rows. */
+export function useClearToastOnMount(): void {
+  const store = useFeedbackStore();
+  useEffect(() => store.setState({ toast: null }), [store]);
 }
 
 /** The returned functions keep their identity across renders. */
