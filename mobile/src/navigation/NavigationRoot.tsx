@@ -13,7 +13,7 @@ import { ScreenLayer } from './ScreenLayer';
 
 export const RootStack = createNativeStackNavigator<RootParams>();
 
-/** The shorter side from which Android lets an app that asks for portrait rotate. */
+/** Android's threshold for a large screen, which rotates even though the manifest asks for portrait. */
 const MIN_TABLET_SIDE = 600;
 
 const DOCUMENT_TITLE = { formatter: () => 'Locumfolio' };

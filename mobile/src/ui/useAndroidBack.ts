@@ -3,7 +3,8 @@ import { BackHandler, Platform } from 'react-native';
 
 /** While `onBack` is defined, Android's back button calls it. The handler that was enabled last takes priority. */
 export function useAndroidBack(onBack: (() => void) | undefined): void {
-  const isEnabled = onBack !== undefined && Platform.OS === 'android';
+  // `BackHandler` does nothing on iOS, and logs an error on the web.
+  const isEnabled = onBack !== undefined && Platform.OS !== 'web';
   const handleBackPress = useEffectEvent(() => {
     onBack?.();
     return true;

@@ -1,5 +1,6 @@
 import { createTestExpense } from '@locumfolio/domain/testing';
 import { act, screen, waitFor } from '@testing-library/react-native';
+import { Linking } from 'react-native';
 import { BackendError } from '../../services/BackendError';
 import { pressButton, pressControl, renderApp, typeText } from '../../testing';
 import type { ServiceOverrides } from '../../testing/createTestServices';
@@ -58,6 +59,13 @@ describe('a receipt', () => {
     await pressButton('Take photo');
     expect(screen.queryByRole('button', { name: 'Take photo' })).toBeNull();
     expect(screen.getByRole('button', { name: 'Choose photo' })).toBeOnTheScreen();
+  });
+
+  it('links to the system settings once the camera is denied', async () => {
+    await openNewExpense({ imagePicker: { pickImage: async () => ({ status: 'denied' }) } });
+    await pressButton('Take photo');
+    await pressButton('Open Settings');
+    expect(Linking.openSettings).toHaveBeenCalled();
   });
 
   it('blocks the save when it cannot be stored', async () => {

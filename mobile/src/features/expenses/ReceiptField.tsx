@@ -2,6 +2,7 @@ import Camera from 'lucide-react-native/icons/camera';
 import ImageIcon from 'lucide-react-native/icons/image';
 import Trash from 'lucide-react-native/icons/trash';
 import { useEffect, useState } from 'react';
+import { Linking } from 'react-native';
 import { useServices } from '../../services/ServicesContext';
 import type { ImagePickResult } from '../../services/types';
 import { Button, Card, Columns, FieldError, IconButton, Row, Stack, Text } from '../../ui';
@@ -25,6 +26,7 @@ export function ReceiptField({ receiptPath, unsavedBytes, onChange }: Props) {
   const { convertDroppedImage } = imagePicker;
   const [isCameraAvailable, setIsCameraAvailable] = useState(false);
   const [error, setError] = useState<string>();
+  const [isAccessDenied, setIsAccessDenied] = useState(false);
 
   useEffect(() => {
     imagePicker.isCameraAvailable().then(setIsCameraAvailable, () => setIsCameraAvailable(false));
@@ -32,11 +34,13 @@ export function ReceiptField({ receiptPath, unsavedBytes, onChange }: Props) {
 
   async function attachImage(source: 'camera' | 'library', pendingResult: Promise<ImagePickResult>) {
     setError(undefined);
+    setIsAccessDenied(false);
     const result = await pendingResult.catch(() => null);
     if (!result) return setError('Couldn’t read that picture. Choose a JPEG or PNG photo or a screenshot.');
     if (result.status === 'picked') onChange(result.jpegBytes);
     if (result.status !== 'denied') return;
     setError(DENIED_MESSAGES[source]);
+    setIsAccessDenied(true);
     if (source === 'camera') setIsCameraAvailable(false);
   }
 
@@ -85,6 +89,9 @@ export function ReceiptField({ receiptPath, unsavedBytes, onChange }: Props) {
           />
         </Columns>
         <FieldError message={error} />
+        {isAccessDenied && (
+          <Button label="Open Settings" variant="text" size="small" onPress={() => Linking.openSettings()} />
+        )}
       </Card>
     </ReceiptDropZone>
   );

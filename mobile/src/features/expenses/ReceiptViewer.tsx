@@ -4,7 +4,7 @@ import X from 'lucide-react-native/icons/x';
 import ZoomIn from 'lucide-react-native/icons/zoom-in';
 import ZoomOut from 'lucide-react-native/icons/zoom-out';
 import { useState } from 'react';
-import { Image, Modal, ScrollView, View } from 'react-native';
+import { Image, Modal, ScrollView, StatusBar, View } from 'react-native';
 import { SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context';
 import { useServices } from '../../services/ServicesContext';
 import { createStyles, IconButton, Notice, Row, Text } from '../../ui';
@@ -34,6 +34,7 @@ export function ReceiptViewer({ receipt, onClose }: { receipt: LoadedReceipt; on
       navigationBarTranslucent
       onRequestClose={onClose}
     >
+      <StatusBar barStyle="light-content" />
       {/* A modal is a window of its own, whose insets differ from those of the screen beneath it. */}
       <SafeAreaProvider>
         <SafeAreaView style={styles.window}>

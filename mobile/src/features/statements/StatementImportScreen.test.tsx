@@ -1,6 +1,7 @@
 import type { ChangeSet } from '@locumfolio/domain';
 import { createTestExpense, createTestInvoice, createTestProfile } from '@locumfolio/domain/testing';
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
+import { BackHandler } from 'react-native';
 import { pressButton, pressControl, renderApp, typeText } from '../../testing';
 
 const STATEMENT = `Date,Description,Amount,Status
@@ -39,6 +40,15 @@ describe('choosing a file', () => {
     await renderApp({ records: { profile: createTestProfile({ entitlement: 'free' }) }, path: '/import-statement' });
     expect(await screen.findByRole('button', { name: 'See Pro' })).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: 'Choose file' })).toBeNull();
+  });
+
+  it('is where the hardware back button leads from the columns', async () => {
+    const addListenerSpy = jest.spyOn(BackHandler, 'addEventListener');
+    await openStatement(STATEMENT);
+    await screen.findByRole('heading', { name: 'Check the columns' });
+    const [, handleBackPress] = addListenerSpy.mock.lastCall;
+    await act(async () => handleBackPress());
+    expect(screen.getByRole('button', { name: 'Choose file' })).toBeOnTheScreen();
   });
 
   it('names the cause when the file is a PDF', async () => {

@@ -2,7 +2,7 @@ import type { SyncPhase } from '@locumfolio/sync';
 import { spacing } from '@locumfolio/theme';
 import { StyleSheet } from 'react-native';
 import { useAccountState } from '../../store';
-import { Row, Text, usePalette } from '../../ui';
+import { Row, Text, useAnnouncement, usePalette } from '../../ui';
 import { PHASE_DESCRIPTIONS } from './describeSyncStatus';
 import { SignInAgainButton } from './SignInAgainButton';
 
@@ -19,6 +19,7 @@ export function SyncBanner() {
   const { icon: Glyph, tone } = PHASE_DESCRIPTIONS[phase];
   const { foreground, container } = usePalette().tones[tone];
   const message = BANNER_MESSAGES[phase];
+  useAnnouncement(message);
   if (!message) return null;
   return (
     <Row
