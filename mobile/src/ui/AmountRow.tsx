@@ -1,6 +1,7 @@
 import { formatPence } from '@locumfolio/domain';
 import { Row, Stack } from './layout/Stack';
 import { Text } from './Text';
+import { useIsLargeText } from './theme';
 
 interface Props {
   label: string;
@@ -11,9 +12,11 @@ interface Props {
 
 /** One line of a calculation, inside a `Card`. */
 export function AmountRow({ label, detail, amountPence, isTotal }: Props) {
+  const isLargeText = useIsLargeText();
+  const Line = isLargeText ? Stack : Row;
   return (
-    <Row accessible align="flex-start">
-      <Stack fill gap="none">
+    <Line accessible align="flex-start" gap={isLargeText ? 'none' : 'md'}>
+      <Stack fill={!isLargeText} gap="none">
         <Text variant={isTotal ? 'subheading' : 'body'}>{label}</Text>
         {detail ? (
           <Text variant="caption" color="textSecondary">
@@ -22,6 +25,6 @@ export function AmountRow({ label, detail, amountPence, isTotal }: Props) {
         ) : null}
       </Stack>
       <Text variant={isTotal ? 'subheading' : 'bodyStrong'}>{formatPence(amountPence)}</Text>
-    </Row>
+    </Line>
   );
 }

@@ -3,7 +3,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { Icon } from './Icon';
 import { Text } from './Text';
-import { useColor, usePalette, type ColorName } from './theme';
+import { useColor, useIsLargeText, usePalette, type ColorName } from './theme';
 import { Touchable } from './Touchable';
 import { usePendingAction } from './usePendingAction';
 
@@ -48,6 +48,8 @@ export function Button({
   const { background, foreground } = VARIANTS[variant];
   const foregroundColor = useColor(foreground);
   const [runAction, isPending] = usePendingAction(() => (isLoading ? undefined : onPress()));
+  // Large text needs the icon's width.
+  const hasIcon = !useIsLargeText();
   const isBusy = isLoading || isPending;
   return (
     <Touchable
@@ -60,7 +62,7 @@ export function Button({
       {isBusy ? (
         <ActivityIndicator color={foregroundColor} aria-hidden />
       ) : (
-        icon && <Icon icon={icon} color={foreground} size={18} />
+        hasIcon && icon && <Icon icon={icon} color={foreground} size={18} />
       )}
       <Text
         variant={size === 'small' ? 'captionStrong' : 'bodyStrong'}

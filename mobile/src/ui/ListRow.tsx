@@ -4,8 +4,9 @@ import type { ReactNode } from 'react';
 import { View, type ViewProps } from 'react-native';
 import { Icon } from './Icon';
 import { PressableRow } from './PressableRow';
+import { RowValue } from './RowValue';
 import { Text } from './Text';
-import { createStyles } from './theme';
+import { createStyles, useIsLargeText } from './theme';
 
 export interface ListRowProps extends Pick<ViewProps, 'role' | 'aria-label' | 'aria-checked'> {
   title: string;
@@ -37,6 +38,17 @@ export function ListRow({
 }: ListRowProps) {
   const styles = useStyles();
   const hasValue = value !== undefined || Boolean(badge);
+  const isLargeText = useIsLargeText();
+  const rowValue = hasValue && (
+    <RowValue>
+      {value !== undefined && (
+        <Text variant="bodyStrong" align="right">
+          {value}
+        </Text>
+      )}
+      {badge}
+    </RowValue>
+  );
   const content = (
     <>
       {leading}
@@ -49,17 +61,9 @@ export function ListRow({
             {subtitle}
           </Text>
         ) : null}
+        {isLargeText && rowValue}
       </View>
-      {hasValue && (
-        <View style={styles.value}>
-          {value !== undefined && (
-            <Text variant="bodyStrong" align="right">
-              {value}
-            </Text>
-          )}
-          {badge}
-        </View>
-      )}
+      {!isLargeText && rowValue}
       {trailing === undefined
         ? onPress && !hasValue && <Icon icon={ChevronRight} color="textSecondary" size={18} />
         : trailing}
@@ -89,5 +93,4 @@ const useStyles = createStyles(palette => ({
   },
   selected: { backgroundColor: palette.primaryContainer },
   text: { flex: 1, minWidth: 0 },
-  value: { alignItems: 'flex-end', gap: 2, maxWidth: '50%' },
 }));

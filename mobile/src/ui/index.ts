@@ -37,11 +37,20 @@ export { PdfPreview } from './PdfPreview';
 export { PeriodStepper } from './PeriodStepper';
 export { PressableRow } from './PressableRow';
 export { ProgressBar } from './ProgressBar';
+export { RowValue } from './RowValue';
 export { SectionHeader } from './SectionHeader';
 export { SegmentedControl } from './SegmentedControl';
 export { StatusPill } from './StatusPill';
 export { Text } from './Text';
-export { createStyles, getPracticeColors, useIsCompact, useIsWide, usePalette, type ColorName } from './theme';
+export {
+  createStyles,
+  getPracticeColors,
+  useIsCompact,
+  useIsLargeText,
+  useIsWide,
+  usePalette,
+  type ColorName,
+} from './theme';
 export { IconTile, PracticeAvatar } from './Tile';
 export { Touchable } from './Touchable';
 export { useAndroidBack } from './useAndroidBack';

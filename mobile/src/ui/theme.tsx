@@ -4,14 +4,20 @@ import { StyleSheet, useColorScheme, useWindowDimensions } from 'react-native';
 
 const PaletteContext = createContext(lightPalette);
 const IsWideContext = createContext(false);
+const IsLargeTextContext = createContext(false);
+
+/** The window width, divided by the font scale, below which a row has no room for a value beside its label. */
+const MIN_WIDTH_FOR_ROW_VALUE = 280;
 
 /** Subscribes once to the colour scheme and window size, so that list rows need no subscriptions of their own. */
 export function ThemeProvider({ children }: { children: ReactNode }) {
   const palette = useColorScheme() === 'dark' ? darkPalette : lightPalette;
-  const isWide = useWindowDimensions().width >= sizes.wideBreakpoint;
+  const { width, fontScale } = useWindowDimensions();
   return (
     <PaletteContext value={palette}>
-      <IsWideContext value={isWide}>{children}</IsWideContext>
+      <IsWideContext value={width >= sizes.wideBreakpoint}>
+        <IsLargeTextContext value={width / fontScale < MIN_WIDTH_FOR_ROW_VALUE}>{children}</IsLargeTextContext>
+      </IsWideContext>
     </PaletteContext>
   );
 }
@@ -22,6 +28,11 @@ export function usePalette(): Palette {
 
 export function useIsWide(): boolean {
   return use(IsWideContext);
+}
+
+/** True at text sizes so large that a row's value must go below its label. */
+export function useIsLargeText(): boolean {
+  return use(IsLargeTextContext);
 }
 
 /** True when the window is narrow for its text size, so side-by-side content should stack. */

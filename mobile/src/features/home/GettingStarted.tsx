@@ -49,7 +49,7 @@ export function GettingStarted() {
   return (
     <RowGroup>
       <Stack gap="sm" style={styles.header}>
-        <Row justify="space-between">
+        <Row wrap gap="xs" justify="space-between">
           <Text variant="bodyStrong">Getting started</Text>
           <Text variant="caption" color="textSecondary">
             {doneCount} of {steps.length} done

@@ -54,7 +54,7 @@ function MatchCard({ item, onRecord, onUndo }: { item: MatchItem; onRecord: () =
         </Text>
       </Stack>
       {item.paymentIds ? (
-        <Row justify="space-between">
+        <Row wrap justify="space-between">
           <StatusPill label="Payment recorded" tone="success" />
           <Button
             label="Undo"

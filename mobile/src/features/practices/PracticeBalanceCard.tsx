@@ -1,5 +1,6 @@
 import { formatCount, formatPence, getPracticeBalance, getReadyToInvoice, type Practice } from '@locumfolio/domain';
 import { useMemo } from 'react';
+import { StyleSheet } from 'react-native';
 import { useAppNavigation } from '../../navigation';
 import { useRecords, useToday } from '../../store';
 import { Button, Card, Row, Stack, Text } from '../../ui';
@@ -18,7 +19,7 @@ export function PracticeBalanceCard({ practice }: { practice: Practice }) {
   return (
     <Card variant="inverse">
       <Row wrap justify="space-between">
-        <Stack gap="none" accessible>
+        <Stack gap="none" accessible style={styles.balance}>
           <Text variant="overline" color="textInverseSecondary">
             Owed to you
           </Text>
@@ -60,3 +61,7 @@ export function PracticeBalanceCard({ practice }: { practice: Practice }) {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  balance: { maxWidth: '100%' },
+});

@@ -12,11 +12,12 @@ import { spacing } from '@locumfolio/theme';
 import { useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 import { useRecords, useToday } from '../../store';
-import { Card, Row, Stack, Text } from '../../ui';
+import { Card, Row, Stack, Text, useIsLargeText } from '../../ui';
 
 function Statistic({ label, value }: { label: string; value: string | null }) {
+  const isLargeText = useIsLargeText();
   return (
-    <Stack gap="none" accessible style={styles.statistic}>
+    <Stack gap="none" accessible style={[styles.statistic, isLargeText && styles.fullWidthStatistic]}>
       <Text variant="overline" color="textSecondary">
         {label}
       </Text>
@@ -80,5 +81,6 @@ export function PracticeTermsCard({ practice }: { practice: Practice }) {
 const styles = StyleSheet.create({
   statistics: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.lg },
   statistic: { flexGrow: 1, flexBasis: '45%' },
+  fullWidthStatistic: { flexBasis: '100%' },
   termValue: { maxWidth: '100%' },
 });

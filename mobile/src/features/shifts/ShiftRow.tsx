@@ -3,7 +3,7 @@ import { radii, spacing } from '@locumfolio/theme';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useIsFlagged, useRecords, useToday } from '../../store';
-import { getPracticeColors, PressableRow, StatusPill, Text, usePalette } from '../../ui';
+import { getPracticeColors, PressableRow, RowValue, StatusPill, Text, useIsLargeText, usePalette } from '../../ui';
 import { formatShiftSummary, getShiftPill } from './shiftLabels';
 
 interface Props {
@@ -23,6 +23,13 @@ export const ShiftRow = memo(function ShiftRow({ shift, onPress }: Props) {
   const [weekday, day] = date.split(' ');
   const summary = formatShiftSummary(shift);
   const total = formatPence(getShiftTotalPence(shift));
+  const isLargeText = useIsLargeText();
+  const rowValue = (
+    <RowValue>
+      <Text variant="bodyStrong">{total}</Text>
+      <StatusPill {...pill} />
+    </RowValue>
+  );
   return (
     <PressableRow
       aria-label={`${date}, ${practiceName}, ${summary}, ${total}, ${pill.label}`}
@@ -45,11 +52,9 @@ export const ShiftRow = memo(function ShiftRow({ shift, onPress }: Props) {
         <Text variant="caption" color="textSecondary">
           {summary}
         </Text>
+        {isLargeText && rowValue}
       </View>
-      <View style={styles.value}>
-        <Text variant="bodyStrong">{total}</Text>
-        <StatusPill {...pill} />
-      </View>
+      {!isLargeText && rowValue}
     </PressableRow>
   );
 });
@@ -65,5 +70,4 @@ const styles = StyleSheet.create({
   marker: { width: 3, height: 38, borderRadius: radii.pill },
   date: { minWidth: 32, alignItems: 'center', marginRight: spacing.xs },
   text: { flex: 1, minWidth: 0 },
-  value: { alignItems: 'flex-end', gap: 2 },
 });

@@ -5,6 +5,7 @@ import { Icon } from '../Icon';
 import { OptionSheet, type Option } from '../overlays/OptionSheet';
 import { PressableRow } from '../PressableRow';
 import { Text } from '../Text';
+import { useIsLargeText } from '../theme';
 import { FieldRow, type FieldLabelProps } from './FieldRow';
 
 /** A form row that shows `valueText` and opens a picker of the caller's. */
@@ -13,6 +14,7 @@ export function PickerRow({
   onPress,
   ...labelProps
 }: FieldLabelProps & { valueText: string; onPress: () => void }) {
+  const isLargeText = useIsLargeText();
   return (
     <PressableRow
       aria-label={`${labelProps.label}, ${valueText}`}
@@ -20,7 +22,7 @@ export function PickerRow({
       onPress={onPress}
     >
       <FieldRow {...labelProps}>
-        <Text variant="bodyStrong" align="right" numberOfLines={2} style={styles.value}>
+        <Text variant="bodyStrong" numberOfLines={2} style={isLargeText ? styles.stackedValue : styles.value}>
           {valueText}
         </Text>
         <Icon icon={ChevronRight} color="textSecondary" size={18} />
@@ -56,5 +58,6 @@ export function SelectRow<Value>({ options, value, onChange, label, hint, error 
 }
 
 const styles = StyleSheet.create({
-  value: { flexShrink: 1, maxWidth: '60%' },
+  value: { flexShrink: 1, maxWidth: '50%', textAlign: 'right' },
+  stackedValue: { flex: 1 },
 });

@@ -22,7 +22,7 @@ export function SwitchRow({ value, onChange, disabled, ...labelProps }: SwitchRo
       disabled={disabled}
       onPress={() => onChange(!value)}
     >
-      <FieldRow {...labelProps}>
+      <FieldRow hasSmallControl {...labelProps}>
         <View style={[styles.track, value && styles.checkedTrack]}>
           <View style={styles.thumb} />
         </View>

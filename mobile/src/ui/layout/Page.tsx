@@ -68,7 +68,14 @@ export function Page({
             />
           )}
         </View>
-        <Text variant="subheading" role="heading" align="center" numberOfLines={2} style={styles.title}>
+        <Text
+          variant="subheading"
+          role="heading"
+          align="center"
+          numberOfLines={2}
+          maxFontSizeMultiplier={1.4}
+          style={styles.title}
+        >
           {title}
         </Text>
         <View style={styles.headerSlot}>{action}</View>

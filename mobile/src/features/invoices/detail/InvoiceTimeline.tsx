@@ -4,6 +4,9 @@ import { View } from 'react-native';
 import { useToday } from '../../../store';
 import { Card, createStyles, Row, Stack, Text } from '../../../ui';
 
+/** Above this, a step's label is wider than its third of the card. */
+const MAX_FONT_SCALE = 1.5;
+
 interface StepProps {
   label: string;
   detail: string;
@@ -19,8 +22,10 @@ function Step({ label, detail, fraction, isLate }: StepProps) {
       <View style={styles.track}>
         <View style={[styles.fill, { width: `${fraction * 100}%` }]} />
       </View>
-      <Text variant="captionStrong">{label}</Text>
-      <Text variant="caption" color={isLate ? 'danger' : 'textSecondary'}>
+      <Text variant="captionStrong" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+        {label}
+      </Text>
+      <Text variant="caption" maxFontSizeMultiplier={MAX_FONT_SCALE} color={isLate ? 'danger' : 'textSecondary'}>
         {detail}
       </Text>
     </Stack>
