@@ -16,7 +16,7 @@ import { ThemeProvider } from './ui/theme';
 
 function RenderErrorScreen({ resetErrorBoundary }: FallbackProps) {
   return (
-    <RecoveryScreen message="Everything you've saved is safe on this device." onRetry={() => resetErrorBoundary()} />
+    <RecoveryScreen message="Everything you’ve saved is safe on this device." onRetry={() => resetErrorBoundary()} />
   );
 }
 

@@ -31,7 +31,7 @@ export function SessionRouter({ sessionStore }: { sessionStore: StoreApi<Session
     case 'failed':
       return (
         <RecoveryScreen
-          message="Locumfolio couldn't use this device's storage. Check that there is free space, then try again."
+          message="Locumfolio couldn’t use this device’s storage. Check that there is free space, then try again."
           onRetry={stage.retry}
         />
       );

@@ -17,7 +17,7 @@ export function useDiscardGuard(hasUnsavedChanges: boolean): (navigate?: () => v
     if (isLeavingRef.current) return navigation.dispatch(data.action);
     void requestConfirmation({
       title: 'Discard your changes?',
-      message: "What you've entered here hasn't been saved.",
+      message: 'What you’ve entered here hasn’t been saved.',
       confirmLabel: 'Discard',
       cancelLabel: 'Keep editing',
       isDestructive: true,

@@ -35,7 +35,7 @@ export function DeleteAccountScreen() {
     sendRequest(async () => {
       await auth.deleteAccount();
       await signOut();
-      showToast({ message: 'Your account has been deleted.' });
+      showToast({ message: 'Your account has been deleted' });
     }),
   );
 

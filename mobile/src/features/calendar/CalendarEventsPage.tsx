@@ -98,7 +98,7 @@ export function CalendarEventsPage({ sourceName, events, fileState }: Props) {
         </Stack>
         {matchedIds.length > 0 && (
           <Button
-            label={`${areAllMatchesChecked ? 'Untick' : 'Tick'} ${formatCount(matchedIds.length, 'match', 'matches')}`}
+            label={`${areAllMatchesChecked ? 'Deselect' : 'Select'} ${formatCount(matchedIds.length, 'match', 'matches')}`}
             variant="secondary"
             size="small"
             onPress={() => setChecked(matchedIds, !areAllMatchesChecked)}
@@ -122,7 +122,7 @@ export function CalendarEventsPage({ sourceName, events, fileState }: Props) {
         <Button
           label={
             checkedRows.length === 0
-              ? 'Tick the events that are work'
+              ? 'Select the events that are work'
               : `Add ${formatCount(checkedRows.length, 'draft shift')}`
           }
           disabled={checkedRows.length === 0}

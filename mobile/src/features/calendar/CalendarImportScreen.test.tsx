@@ -87,7 +87,7 @@ describe('device events', () => {
 
   it('creates drafts for the matched events only', async () => {
     const app = await renderEvents([createEvent(), createEvent({ title: 'Dentist', date: '2027-01-13' })]);
-    await pressButton('Tick 1 match');
+    await pressButton('Select 1 match');
     await pressButton('Add 1 draft shift');
     expect([...app.getData().shifts.values()]).toMatchObject([{ date: '2027-01-12', status: 'draft' }]);
   });

@@ -38,7 +38,7 @@ export function CalendarImportScreen() {
       <EmptyState
         icon={CalendarArrowDown}
         title="Turn events into shifts"
-        message={`Choose a calendar file, then tick the events that are work, up to ${CALENDAR_RANGE_DAYS} days either side of today. The file stays on this device.`}
+        message={`Choose a calendar file, then select the events that are work, up to ${CALENDAR_RANGE_DAYS} days either side of today. The file stays on this device.`}
       >
         <Button label="Choose an .ics file" icon={FileUp} onPress={pickFile} />
       </EmptyState>

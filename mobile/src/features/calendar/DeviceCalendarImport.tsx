@@ -31,7 +31,7 @@ export function DeviceCalendarImport({
         <EmptyState
           icon={CalendarArrowDown}
           title="Turn events into shifts"
-          message={`Locumfolio lists your events for ${CALENDAR_RANGE_DAYS} days either side of today. It saves only the ones you tick, and never changes your calendar.`}
+          message={`Locumfolio lists your events for ${CALENDAR_RANGE_DAYS} days either side of today. It saves only the ones you select, and never changes your calendar.`}
         >
           <Button label="Continue" onPress={requestPermission} />
           {fileButton}

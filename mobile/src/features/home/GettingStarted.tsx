@@ -40,7 +40,7 @@ export function GettingStarted() {
       screen: 'NewInvoice',
       icon: FileText,
       title: 'Create your first invoice',
-      detail: 'Tick the shifts and send the PDF',
+      detail: 'Select the shifts and send the PDF',
       isDone: invoices.size > 0,
     },
   ] as const;

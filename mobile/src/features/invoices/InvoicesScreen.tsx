@@ -58,7 +58,7 @@ export function InvoicesScreen({ route }: ScreenProps<'Invoices'>) {
       <EmptyState
         icon={FileText}
         title="No invoices yet"
-        message="Pick a practice, tick the shifts you’ve worked there, and your invoice is ready to send."
+        message="Choose a practice, select the shifts you’ve worked there, and your invoice is ready to send."
       >
         <Button label="Create an invoice" icon={Plus} onPress={() => navigation.navigate('NewInvoice')} />
       </EmptyState>

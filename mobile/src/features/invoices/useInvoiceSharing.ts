@@ -44,7 +44,7 @@ export function useInvoiceSharing(invoice: Invoice) {
       if (outcome !== 'cancelled') await dispatch(markInvoiceShared, { invoiceId: invoice.id });
       return outcome;
     } catch {
-      showToast({ message: `Couldn’t share ${invoice.number}. Please try again.`, tone: 'danger' });
+      showToast({ message: `Couldn’t share ${invoice.number}. Try again.`, tone: 'danger' });
       return 'cancelled';
     }
   }

@@ -21,7 +21,7 @@ export function PracticeDetail({ practice, menu }: { practice: Practice; menu?: 
     <>
       <Row>
         <PracticeAvatar name={practice.name} colorIndex={practice.colorIndex} size={56} />
-        <Stack fill gap="none" align="flex-start">
+        <Stack fill gap="none">
           <Text variant="heading" role="heading">
             {practice.name}
           </Text>
@@ -30,7 +30,11 @@ export function PracticeDetail({ practice, menu }: { practice: Practice; menu?: 
               {formatAddressLine(practice.address)}
             </Text>
           )}
-          {practice.archived && <StatusPill label="Archived" tone="neutral" />}
+          {practice.archived && (
+            <Row>
+              <StatusPill label="Archived" tone="neutral" />
+            </Row>
+          )}
         </Stack>
         {menu}
       </Row>

@@ -3,7 +3,7 @@ import { spacing } from '@locumfolio/theme';
 import type { BottomTabNavigationProp } from '@react-navigation/bottom-tabs';
 import { useNavigation } from '@react-navigation/native';
 import { partition } from 'es-toolkit';
-import Building from 'lucide-react-native/icons/building';
+import Hospital from 'lucide-react-native/icons/hospital';
 import Plus from 'lucide-react-native/icons/plus';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useState } from 'react';
@@ -45,7 +45,7 @@ export function PracticesScreen({ route }: ScreenProps<'Practices'>) {
     return (
       <TabPage title="Practices">
         <EmptyState
-          icon={Building}
+          icon={Hospital}
           title="No practices yet"
           message="Save each place you work once, with its address and rates, and reuse it for every shift and invoice."
         >

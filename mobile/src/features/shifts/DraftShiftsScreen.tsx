@@ -116,7 +116,7 @@ export function DraftShiftsScreen() {
         <Button
           variant="text"
           size="small"
-          label={areAllChecked ? 'Select none' : 'Select all'}
+          label={areAllChecked ? 'Deselect all' : 'Select all'}
           onPress={() => setUncheckedIds(new Set(areAllChecked ? completeDrafts.map(draft => draft.id) : []))}
         />
       )}

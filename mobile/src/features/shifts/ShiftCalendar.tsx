@@ -49,7 +49,7 @@ export function ShiftCalendar({ shifts, isFiltered, selectedDate, onSelectDate, 
       <Button
         variant="secondary"
         icon={Plus}
-        label={`Add a shift on ${formatDate(selectedDate, 'dayMonth')}`}
+        label={`Add shift on ${formatDate(selectedDate, 'dayMonth')}`}
         onPress={() => onAddShift(selectedDate)}
       />
     </ScrollContent>

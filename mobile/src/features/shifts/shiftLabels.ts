@@ -30,7 +30,7 @@ export function getShiftPill(shift: Shift): { label: string; tone: Tone } {
 /** Formats as `09:00–13:30 · 4 h`. */
 export function formatShiftSummary(shift: Shift): string {
   const times = formatTimeRange(shift);
-  if (shift.cancelled) return `${times} · ${shift.cancellationFeePence > 0 ? 'Cancellation fee' : 'No fee'}`;
+  if (shift.cancelled) return `${times} · ${shift.cancellationFeePence > 0 ? 'Fee only' : 'No fee'}`;
   return `${times} · ${shift.rateType === 'session' ? 'Session' : formatDuration(getWorkedMinutes(shift))}`;
 }
 

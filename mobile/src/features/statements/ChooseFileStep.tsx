@@ -15,10 +15,14 @@ const GUIDANCE = [
   },
   {
     icon: ListChecks,
-    title: 'Tick your work expenses',
+    title: 'Select your work expenses',
     subtitle: 'We leave out any you’ve already imported, and spot invoice payments.',
   },
-  { icon: Lock, title: 'The file stays on this device', subtitle: 'Only the rows that you tick or confirm are saved.' },
+  {
+    icon: Lock,
+    title: 'The file stays on this device',
+    subtitle: 'Only the rows that you select or confirm are saved.',
+  },
 ];
 
 interface Props {

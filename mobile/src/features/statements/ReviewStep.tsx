@@ -68,7 +68,7 @@ export function ReviewStep({ review, progress, onBack, onImport }: Props) {
     if (progress) return;
     const confirmation = {
       title: 'Go back to the columns?',
-      message: 'Your ticks and categories will be reset.',
+      message: 'Your selection and categories will be reset.',
       confirmLabel: 'Go back',
     };
     if (!selection.isEdited || (await requestConfirmation(confirmation))) onBack();

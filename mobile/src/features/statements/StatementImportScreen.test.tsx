@@ -132,10 +132,10 @@ describe('the result', () => {
     await reviewStatement();
     await pressControl('checkbox', /OSSERY RAIL/);
     await pressImport();
-    const counts = screen.getAllByText(/^\d+ (expenses imported|unticked row|credit|skipped row)$/);
+    const counts = screen.getAllByText(/^\d+ (expenses imported|unselected row|credit|skipped row)$/);
     expect(counts.map(count => count.props.children)).toEqual([
       '2 expenses imported',
-      '1 unticked row',
+      '1 unselected row',
       '1 credit',
       '1 skipped row',
     ]);

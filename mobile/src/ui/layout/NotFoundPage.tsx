@@ -10,7 +10,7 @@ export function NotFoundPage({ recordName }: { recordName: string }) {
         icon={SearchX}
         tone="neutral"
         title={`${recordName} not found`}
-        message="It may have been deleted, or it hasn't synced to this device yet."
+        message="It may have been deleted, or it hasn’t synced to this device yet."
       />
     </Page>
   );

@@ -98,7 +98,7 @@ describe('createInvoice', () => {
   });
 
   it.each<[string, Partial<Shift>[], string]>([
-    ['no shift', [], 'Tick at least one shift'],
+    ['no shift', [], 'Select at least one shift'],
     ['a draft', [{ status: 'draft' }], 'isn’t ready to invoice'],
     ['a cancelled shift without a fee', [{ cancelled: true }], 'isn’t ready to invoice'],
     ['an invoiced shift', [{ status: 'invoiced', invoiceId: 'other' }], 'is already on an invoice'],

@@ -37,7 +37,7 @@ function resolveRequest(data: AccountData, request: InvoiceRequest): InvoiceWork
   }
 
   const [firstShift] = shifts;
-  if (!firstShift) return rejectInput('shiftIds', 'Tick at least one shift');
+  if (!firstShift) return rejectInput('shiftIds', 'Select at least one shift');
   if (shifts.length > MAX_SHIFTS_PER_INVOICE) {
     return rejectInput('shiftIds', `An invoice holds up to ${MAX_SHIFTS_PER_INVOICE} shifts`);
   }
@@ -76,11 +76,11 @@ export const createInvoice: Action<InvoiceRequest, Invoice> = (data, request, co
 /** Creates one invoice per request, numbered in order. If any request fails, nothing is created. */
 export const createInvoices: Action<{ requests: readonly InvoiceRequest[] }, Invoice[]> = (data, input, context) => {
   const { requests } = input;
-  if (requests.length === 0) return rejectInput('requests', 'Tick at least one practice');
+  if (requests.length === 0) return rejectInput('requests', 'Select at least one practice');
   const shiftCount = sumBy(requests, request => request.shiftIds.length);
   if (shiftCount > MAX_SHIFTS_PER_INVOICE || requests.length > MAX_INVOICES_PER_BATCH) {
     return rejectAction(
-      `You can invoice up to ${MAX_SHIFTS_PER_INVOICE} shifts at ${MAX_INVOICES_PER_BATCH} practices in one go. Untick some practices, or use New invoice.`,
+      `You can invoice up to ${MAX_SHIFTS_PER_INVOICE} shifts at ${MAX_INVOICES_PER_BATCH} practices in one go. Deselect some practices, or use New invoice.`,
     );
   }
 

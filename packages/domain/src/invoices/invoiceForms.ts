@@ -6,7 +6,7 @@ export const paidDateFormSchema = z.object({ date: dateInput });
 export const dueDateFormSchema = z.object({ dueDate: dateInput });
 
 export const paymentFormSchema = z.object({
-  invoiceIds: z.array(z.string()).min(1, 'Tick at least one invoice'),
+  invoiceIds: z.array(z.string()).min(1, 'Select at least one invoice'),
   amountPence: positivePenceInput,
   date: dateInput,
 });

@@ -61,7 +61,7 @@ export function storePayment(
     if (!isInvoiceUnpaid(invoice)) return rejectClosedInvoice(invoice);
     invoices.push(invoice);
   }
-  if (invoices.length === 0) return rejectInput('invoiceIds', 'Tick at least one invoice');
+  if (invoices.length === 0) return rejectInput('invoiceIds', 'Select at least one invoice');
   if (date > context.today) return rejectInput('date', 'Choose today or an earlier date');
   const balancePence = sumBy(invoices, getInvoiceBalancePence);
   if (amountPence <= 0 && balancePence > 0) return rejectInput('amountPence', 'Enter an amount above £0.00');

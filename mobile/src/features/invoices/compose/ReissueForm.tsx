@@ -102,7 +102,7 @@ export function ReissueForm({ invoice, practice }: { invoice: Invoice; practice:
         header={
           <>
             <Text color="textSecondary">
-              Tick the shifts to bill, and correct any that were wrong. The new invoice uses your current details and
+              Select the shifts to bill, and correct any that were wrong. The new invoice uses your current details and
               those of {practice.name}.
             </Text>
             {preparation.ok ? (

@@ -57,7 +57,7 @@ export function ShiftChecklist({ selection, header, onCorrect }: Props) {
             trailing={
               shifts.length > 1 && (
                 <Button
-                  label={isAllSelected ? 'Untick all' : 'Tick all'}
+                  label={isAllSelected ? 'Deselect all' : 'Select all'}
                   variant="text"
                   size="small"
                   onPress={() => setSelected(shifts, !isAllSelected)}

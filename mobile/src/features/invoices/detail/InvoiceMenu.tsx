@@ -1,10 +1,10 @@
 import { isInvoiceUnpaid } from '@locumfolio/domain';
 import Ban from 'lucide-react-native/icons/ban';
 import BellRing from 'lucide-react-native/icons/bell-ring';
-import Building2 from 'lucide-react-native/icons/building-2';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import FilePen from 'lucide-react-native/icons/file-pen';
 import HandCoins from 'lucide-react-native/icons/hand-coins';
+import Hospital from 'lucide-react-native/icons/hospital';
 import Send from 'lucide-react-native/icons/send';
 import { useRecordNavigation } from '../../../navigation';
 import { MenuButton } from '../../../ui';
@@ -31,7 +31,7 @@ export function InvoiceMenu({ invoice, commands }: InvoiceCommandProps) {
           icon: CalendarClock,
           onPress: () => commands.setActiveSheet('dueDate'),
         },
-        { label: 'View practice', icon: Building2, onPress: () => openPractice(invoice.practiceId) },
+        { label: 'View practice', icon: Hospital, onPress: () => openPractice(invoice.practiceId) },
         isLive && {
           label: 'Void and reissue',
           description: 'Correct it and keep its payments',

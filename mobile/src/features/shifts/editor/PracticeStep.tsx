@@ -1,5 +1,5 @@
 import { formatPracticeSummary, listActivePractices, searchPractices, type Practice } from '@locumfolio/domain';
-import Building from 'lucide-react-native/icons/building';
+import Hospital from 'lucide-react-native/icons/hospital';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { useRecords } from '../../../store';
@@ -18,7 +18,7 @@ export function PracticeStep({ onSelect }: { onSelect: (practice: Practice) => v
     return (
       <Page title="New shift" leading="close">
         <EmptyState
-          icon={Building}
+          icon={Hospital}
           title="Where are you working?"
           message="Save the practice once, and its rate and mileage are filled in for every shift there."
         >
