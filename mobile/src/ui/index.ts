@@ -12,6 +12,7 @@ export { FieldError } from './forms/FieldError';
 export { FieldRow } from './forms/FieldRow';
 export { FormTextField } from './forms/FormTextField';
 export { SearchField } from './forms/SearchField';
+export { SearchToggle } from './forms/SearchToggle';
 export { PickerRow, SelectRow } from './forms/SelectRow';
 export { SwitchRow } from './forms/SwitchRow';
 export { TextField } from './forms/TextField';

@@ -56,7 +56,7 @@ it('breaks down Earned by practice', async () => {
 
 it('searches expenses of every date', async () => {
   await renderFinance();
-  await pressButton('Search expenses');
+  await pressButton('Search');
   await typeText('Search expenses', 'rail');
   expect(await screen.findByText('1 match across all dates · £28.40')).toBeOnTheScreen();
 });

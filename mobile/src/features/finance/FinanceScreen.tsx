@@ -1,7 +1,5 @@
 import { calculateMonthlyTotals, getChartRange, getPeriodRange, getTaxYear, type Period } from '@locumfolio/domain';
 import Download from 'lucide-react-native/icons/download';
-import Search from 'lucide-react-native/icons/search';
-import X from 'lucide-react-native/icons/x';
 import { useMemo, useState } from 'react';
 import { useAppNavigation } from '../../navigation';
 import { useRecords, useToday } from '../../store';
@@ -11,6 +9,7 @@ import {
   IconButton,
   ScrollContent,
   SearchField,
+  SearchToggle,
   SegmentedControl,
   TabPage,
   useIsWide,
@@ -87,7 +86,7 @@ export function FinanceScreen() {
 
   // A phone's search replaces the overview, so that its results show above the keyboard.
   if (query !== null) {
-    const closeButton = <IconButton icon={X} label="Close search" onPress={() => setQuery(null)} />;
+    const closeButton = <SearchToggle isOpen onPress={() => setQuery(null)} />;
     return (
       <TabPage title="Expenses" actions={closeButton} scroll={false}>
         <ExpenseList key="search" range={range} query={query} header={searchField} />
@@ -97,7 +96,7 @@ export function FinanceScreen() {
 
   const actions = (
     <>
-      <IconButton icon={Search} label="Search expenses" onPress={() => setQuery('')} />
+      <SearchToggle isOpen={false} onPress={() => setQuery('')} />
       {exportsButton}
     </>
   );

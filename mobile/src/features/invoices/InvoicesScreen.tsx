@@ -1,9 +1,7 @@
 import { listInvoices, searchInvoices, type InvoiceFilter } from '@locumfolio/domain';
 import FileText from 'lucide-react-native/icons/file-text';
 import Plus from 'lucide-react-native/icons/plus';
-import Search from 'lucide-react-native/icons/search';
 import SearchX from 'lucide-react-native/icons/search-x';
-import X from 'lucide-react-native/icons/x';
 import { useMemo, useState } from 'react';
 import { useAppNavigation, useRecordNavigation, type ScreenProps } from '../../navigation';
 import { useRecords, useToday } from '../../store';
@@ -16,6 +14,7 @@ import {
   IconButton,
   List,
   SearchField,
+  SearchToggle,
   TabPage,
   useIsWide,
 } from '../../ui';
@@ -33,7 +32,7 @@ export function InvoicesScreen({ route }: ScreenProps<'Invoices'>) {
   const practices = useRecords(data => data.practices);
   const today = useToday();
   const isWide = useIsWide();
-  /** Null while the search field is closed. */
+  /** Null while a phone's search field is closed. */
   const [query, setQuery] = useState<string | null>(null);
 
   const filter = FILTERS.find(candidate => candidate === route.params?.filter) ?? 'all';
@@ -60,7 +59,7 @@ export function InvoicesScreen({ route }: ScreenProps<'Invoices'>) {
         title="No invoices yet"
         message="Choose a practice, select the shifts you’ve worked there, and your invoice is ready to send."
       >
-        <Button label="Create an invoice" icon={Plus} onPress={() => navigation.navigate('NewInvoice')} />
+        <Button label="New invoice" icon={Plus} onPress={() => navigation.navigate('NewInvoice')} />
       </EmptyState>
     ) : (
       <EmptyState
@@ -79,33 +78,30 @@ export function InvoicesScreen({ route }: ScreenProps<'Invoices'>) {
       scroll={false}
       detail={selectedId === undefined ? undefined : <InvoicePane key={selectedId} invoiceId={selectedId} />}
       actions={
-        <>
-          {invoices.size > 0 && (
+        invoices.size > 0 && (
+          <>
+            {!isWide && <SearchToggle isOpen={query !== null} onPress={() => setQuery(query === null ? '' : null)} />}
             <IconButton
-              icon={query === null ? Search : X}
-              label={query === null ? 'Search' : 'Close search'}
-              onPress={() => setQuery(query === null ? '' : null)}
+              icon={Plus}
+              label="New invoice"
+              variant="primary"
+              onPress={() => navigation.navigate('NewInvoice')}
             />
-          )}
-          <IconButton
-            icon={Plus}
-            label="New invoice"
-            variant="primary"
-            onPress={() => navigation.navigate('NewInvoice')}
-          />
-        </>
+          </>
+        )
       }
     >
       <List
         header={
           <>
-            {query === null ? (
+            {(isWide || query === null) && (
               <>
                 <ReadyToInvoiceCard />
                 <OutstandingLink />
               </>
-            ) : (
-              <SearchField label="Search invoices" value={query} onChange={setQuery} autoFocus />
+            )}
+            {invoices.size > 0 && (isWide || query !== null) && (
+              <SearchField label="Search invoices" value={query ?? ''} onChange={setQuery} autoFocus={!isWide} />
             )}
             {invoices.size > 0 && (
               <ChipRow>

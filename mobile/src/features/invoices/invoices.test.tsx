@@ -62,7 +62,7 @@ describe('the Invoices tab', () => {
 
   it('says what to do when there are no invoices', async () => {
     await renderApp({ path: '/invoices' });
-    expect(await screen.findByRole('button', { name: 'Create an invoice' })).toBeOnTheScreen();
+    expect(await screen.findByRole('button', { name: 'New invoice' })).toBeOnTheScreen();
   });
 
   it('totals the work that is ready to invoice', async () => {

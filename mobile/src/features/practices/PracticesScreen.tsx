@@ -17,6 +17,7 @@ import {
   IconButton,
   List,
   SearchField,
+  SearchToggle,
   SectionHeader,
   TabPage,
   useIsWide,
@@ -38,7 +39,8 @@ export function PracticesScreen({ route }: ScreenProps<'Practices'>) {
   const tabNavigation = useNavigation<BottomTabNavigationProp<TabParams, 'Practices'>>();
   const isWide = useIsWide();
   const practices = useRecords(data => listPracticesByName(data.practices));
-  const [query, setQuery] = useState('');
+  // Null while a phone's search field is closed.
+  const [query, setQuery] = useState<string | null>(null);
   const addPractice = useAddPractice(practice => isWide && tabNavigation.setParams({ practiceId: practice.id }));
 
   if (practices.length === 0) {
@@ -56,7 +58,7 @@ export function PracticesScreen({ route }: ScreenProps<'Practices'>) {
   }
 
   const [archivedPractices, activePractices] = partition(
-    searchPractices(practices, query),
+    searchPractices(practices, query ?? ''),
     practice => practice.archived,
   );
   const rows = [...createSection(activePractices), ...createSection(archivedPractices)];
@@ -67,7 +69,12 @@ export function PracticesScreen({ route }: ScreenProps<'Practices'>) {
     <TabPage
       title="Practices"
       scroll={false}
-      actions={<IconButton icon={Plus} label="Add practice" variant="primary" onPress={addPractice} />}
+      actions={
+        <>
+          {!isWide && <SearchToggle isOpen={query !== null} onPress={() => setQuery(query === null ? '' : null)} />}
+          <IconButton icon={Plus} label="Add practice" variant="primary" onPress={addPractice} />
+        </>
+      }
       detail={
         selectedPractice && (
           <PracticeDetail
@@ -79,7 +86,11 @@ export function PracticesScreen({ route }: ScreenProps<'Practices'>) {
       }
     >
       <List
-        header={<SearchField label="Search practices" value={query} onChange={setQuery} />}
+        header={
+          isWide || query !== null ? (
+            <SearchField label="Search practices" value={query ?? ''} onChange={setQuery} autoFocus={!isWide} />
+          ) : undefined
+        }
         data={rows}
         keyExtractor={row => row.practice.id}
         renderItem={({ item: { practice, isFirst, isLast } }) => (

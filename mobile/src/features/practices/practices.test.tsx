@@ -29,6 +29,7 @@ describe('the Practices tab', () => {
 
   it('searches by address', async () => {
     await renderApp({ path: '/practices', records: { practices } });
+    await pressButton('Search');
     await typeText('Search practices', 'otley');
     expect(screen.getByText('Fernhollow Surgery')).toBeOnTheScreen();
     expect(screen.queryByText('Ossery Health Centre')).not.toBeOnTheScreen();

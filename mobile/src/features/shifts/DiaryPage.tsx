@@ -3,7 +3,6 @@ import { spacing } from '@locumfolio/theme';
 import type { BottomTabNavigationProp } from '@react-navigation/bottom-tabs';
 import { useNavigation } from '@react-navigation/native';
 import Plus from 'lucide-react-native/icons/plus';
-import Search from 'lucide-react-native/icons/search';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useDeferredValue, useMemo, useState } from 'react';
 import { useAppNavigation, type TabParams } from '../../navigation';
@@ -13,6 +12,7 @@ import {
   EmptyState,
   IconButton,
   SearchField,
+  SearchToggle,
   SegmentedControl,
   Stack,
   TabPage,
@@ -86,13 +86,7 @@ export function DiaryPage({ params }: { params: TabParams['Shifts'] }) {
   );
   const actions = (
     <>
-      {!isWide && (
-        <IconButton
-          icon={typedQuery === null ? Search : SearchX}
-          label={typedQuery === null ? 'Search' : 'Close search'}
-          onPress={toggleSearch}
-        />
-      )}
+      {!isWide && <SearchToggle isOpen={typedQuery !== null} onPress={toggleSearch} />}
       <DiaryMenu />
       <IconButton
         icon={Plus}
