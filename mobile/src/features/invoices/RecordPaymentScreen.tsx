@@ -30,7 +30,7 @@ import {
   useFormField,
   useSchemaForm,
 } from '../../ui';
-import { describeInvoiceState, joinDetails } from './invoiceText';
+import { describeInvoiceState } from './invoiceText';
 import { useAnnouncePayment } from './useAnnouncePayment';
 
 function getIds(invoices: readonly Invoice[]): string[] {
@@ -43,7 +43,7 @@ function formatBalanceInput(invoices: readonly Invoice[]): string {
 
 function describeAllocation(invoice: Invoice, amountPence: number): string {
   const remainingPence = getInvoiceBalancePence(invoice) - amountPence;
-  return remainingPence === 0 ? 'pays it in full' : `leaves ${formatPence(remainingPence)} to pay`;
+  return remainingPence === 0 ? 'Pays it in full' : `Leaves ${formatPence(remainingPence)} to pay`;
 }
 
 export function RecordPaymentScreen({ route }: ScreenProps<'RecordPayment'>) {
@@ -122,15 +122,13 @@ export function RecordPaymentScreen({ route }: ScreenProps<'RecordPayment'>) {
       <RowGroup>
         {practiceInvoices.map(invoice => {
           const isChecked = selectedInvoices.includes(invoice);
+          const state = upperFirst(describeInvoiceState(invoice, today));
           const amountPence = allocations.find(allocation => allocation.invoice === invoice)?.amountPence ?? 0;
           return (
             <CheckboxRow
               key={invoice.id}
               title={invoice.number}
-              subtitle={joinDetails(
-                upperFirst(describeInvoiceState(invoice, today)),
-                isChecked && describeAllocation(invoice, amountPence),
-              )}
+              subtitle={isChecked ? `${state}\n${describeAllocation(invoice, amountPence)}` : state}
               value={formatPence(getInvoiceBalancePence(invoice))}
               isChecked={isChecked}
               onChange={() => selectInvoices(xor(invoiceIdsField.value, [invoice.id]))}

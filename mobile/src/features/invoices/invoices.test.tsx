@@ -113,7 +113,7 @@ describe('New invoice', () => {
 
   it('leaves a future shift unticked', async () => {
     await renderApp({ records: { shifts: [createTestShift({ date: '2027-01-11' })] }, path: '/new-invoice' });
-    expect(await screen.findByRole('checkbox', { name: /not worked yet/ })).not.toBeChecked();
+    expect(await screen.findByRole('checkbox', { name: /Not worked yet/ })).not.toBeChecked();
   });
 
   it('blocks the invoice and names the missing detail', async () => {

@@ -1,13 +1,13 @@
-import {
-  describeMissingInvoiceDetails,
-  listMissingInvoiceDetails,
-  type MissingInvoiceDetail,
-  type Practice,
-} from '@locumfolio/domain';
+import { listMissingInvoiceDetails, type MissingInvoiceDetail, type Practice } from '@locumfolio/domain';
 import { uniqBy } from 'es-toolkit';
+import Hospital from 'lucide-react-native/icons/hospital';
+import Landmark from 'lucide-react-native/icons/landmark';
+import UserRound from 'lucide-react-native/icons/user-round';
 import { useAppNavigation } from '../../../navigation';
 import { useRecords } from '../../../store';
-import { Button, Notice } from '../../../ui';
+import { IconTile, ListRow, Notice, RowGroup } from '../../../ui';
+
+const FORM_ICONS = { profile: UserRound, bank: Landmark, practice: Hospital };
 
 /** Names what invoices to `practices` still need. Its forms open above the current screen, which keeps its state. */
 export function MissingDetailsNotice({ practices }: { practices: readonly Practice[] }) {
@@ -20,17 +20,28 @@ export function MissingDetailsNotice({ practices }: { practices: readonly Practi
 
   function createLink({ form, label, practiceId }: MissingInvoiceDetail) {
     return {
-      profile: { label: 'Add your details', onPress: () => navigation.navigate('ProfileEditor') },
-      bank: { label: 'Add bank details', onPress: () => navigation.navigate('BankDetails') },
-      practice: { label: `Add ${label}`, onPress: () => navigation.navigate('PracticeEditor', { practiceId }) },
+      profile: { title: 'Add your details', onPress: () => navigation.navigate('ProfileEditor') },
+      bank: { title: 'Add bank details', onPress: () => navigation.navigate('BankDetails') },
+      practice: { title: `Add ${label}`, onPress: () => navigation.navigate('PracticeEditor', { practiceId }) },
     }[form];
   }
 
   return (
-    <Notice tone="warning" title="Some details are missing" message={describeMissingInvoiceDetails(details)}>
-      {uniqBy(details, detail => detail.practiceId ?? detail.form).map(detail => (
-        <Button key={detail.practiceId ?? detail.form} size="small" {...createLink(detail)} />
-      ))}
-    </Notice>
+    <>
+      <Notice
+        tone="warning"
+        title="Some details are missing"
+        message="An invoice has to show them. Add each one below, then carry on here."
+      />
+      <RowGroup>
+        {uniqBy(details, detail => detail.practiceId ?? detail.form).map(detail => (
+          <ListRow
+            key={detail.practiceId ?? detail.form}
+            leading={<IconTile icon={FORM_ICONS[detail.form]} tone="warning" />}
+            {...createLink(detail)}
+          />
+        ))}
+      </RowGroup>
+    </>
   );
 }

@@ -1,11 +1,4 @@
-import {
-  formatDate,
-  formatTimeRange,
-  formatCount,
-  getShiftTotalPence,
-  type IsoDate,
-  type Shift,
-} from '@locumfolio/domain';
+import { formatDate, formatTimeRange, getShiftTotalPence, type IsoDate, type Shift } from '@locumfolio/domain';
 import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactNode } from 'react';
 import { useRecords, useToday } from '../../../store';
@@ -25,12 +18,12 @@ interface Props {
 
 function describeShift(shift: Shift, today: IsoDate): string {
   if (shift.cancelled) return joinDetails(formatTimeRange(shift), 'cancellation fee');
-  return joinDetails(
+  const details = joinDetails(
     formatTimeRange(shift),
     shift.mileagePence > 0 && 'mileage',
-    shift.extras.length > 0 && formatCount(shift.extras.length, 'extra'),
-    shift.date > today && 'not worked yet',
+    shift.extras.length > 0 && 'extras',
   );
+  return shift.date > today ? `${details}\nNot worked yet` : details;
 }
 
 /** The body of a `Page` with `scroll={false}`: what goes on one invoice. */
