@@ -1,5 +1,6 @@
 import {
   allocatePayment,
+  findNextInvoiceToPay,
   formatPence,
   formatPenceAsDecimal,
   getInvoiceBalancePence,
@@ -56,8 +57,9 @@ export function RecordPaymentScreen({ route }: ScreenProps<'RecordPayment'>) {
 
   const [initialInvoices] = useState(() => {
     const requestedInvoice = unpaidInvoices.find(invoice => invoice.id === route.params?.invoiceId);
-    const oldestInvoice = listPracticeInvoices(route.params?.practiceId)[0] ?? unpaidInvoices[0];
-    return [requestedInvoice ?? oldestInvoice ?? []].flat();
+    const nextInvoice =
+      findNextInvoiceToPay(listPracticeInvoices(route.params?.practiceId)) ?? findNextInvoiceToPay(unpaidInvoices);
+    return [requestedInvoice ?? nextInvoice ?? []].flat();
   });
   const [practiceId, setPracticeId] = useState(initialInvoices[0]?.practiceId);
   const form = useSchemaForm(paymentFormSchema, {
@@ -84,7 +86,8 @@ export function RecordPaymentScreen({ route }: ScreenProps<'RecordPayment'>) {
 
   function selectPractice(id?: string) {
     setPracticeId(id);
-    selectInvoices(getIds(listPracticeInvoices(id).slice(0, 1)));
+    const nextInvoice = findNextInvoiceToPay(listPracticeInvoices(id));
+    selectInvoices(nextInvoice ? [nextInvoice.id] : []);
   }
 
   const handleSave = form.handleSubmit(async values => {

@@ -345,6 +345,12 @@ describe('Record a payment', () => {
     expect(screen.getByLabelText('Amount')).toHaveDisplayValue('650');
   });
 
+  it('starts on a sent invoice, not on an unsent one that is due sooner', async () => {
+    const draft = createTestInvoice({ number: 'INV-0003', status: 'draft', sentDate: null, dueDate: '2027-01-11' });
+    await renderApp({ records: { invoices: [...invoices, draft] }, path: '/record-payment' });
+    expect(await screen.findByRole('checkbox', { name: /INV-0001/ })).toBeChecked();
+  });
+
   it('rejects more than is owed', async () => {
     await renderApp({ records: { invoices }, path });
     await typeText('Amount', '400.01');

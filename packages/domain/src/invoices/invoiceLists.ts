@@ -29,6 +29,11 @@ export const listUnpaidInvoices = memoizeByReference((invoices: AccountData['inv
     .sort((left, right) => compareStrings(left.dueDate, right.dueDate) || compareInvoices(left, right)),
 );
 
+/** Returns the invoice that a payment most likely settles. `unpaidInvoices` is in due-date order. */
+export function findNextInvoiceToPay(unpaidInvoices: readonly Invoice[]): Invoice | undefined {
+  return unpaidInvoices.find(invoice => invoice.status === 'sent') ?? unpaidInvoices[0];
+}
+
 export function listUnsentInvoices(invoices: AccountData['invoices']): Invoice[] {
   return listUnpaidInvoices(invoices).filter(invoice => invoice.status === 'draft');
 }
