@@ -24,29 +24,41 @@ import {
   useFeedback,
   useSchemaForm,
 } from '../../ui';
-import { ATTACH_DOWNLOAD_MESSAGE, useInvoiceSharing } from './useInvoiceSharing';
+import { useInvoiceSharing } from './useInvoiceSharing';
 
 const UNCHASEABLE_REASONS = { draft: 'hasn’t been sent yet', paid: 'has been paid', void: 'is void' };
 
 function ReminderForm({ invoice }: { invoice: Invoice }) {
   const navigation = useAppNavigation();
   const dispatch = useDispatch();
-  const { showToast } = useFeedback();
-  const { recipient, emailInvoice } = useInvoiceSharing(invoice);
+  const { showToast, requestConfirmation } = useFeedback();
+  const { recipient, attachmentMessage, emailInvoice } = useInvoiceSharing(invoice);
   const practiceName = useRecords(data => getInvoicePracticeName(data.practices, invoice));
   const form = useSchemaForm(reminderFormSchema, createReminderMessage(invoice, useToday()));
   const leaveScreen = useDiscardGuard(form.formState.isDirty);
 
-  async function recordChase(hint = '') {
+  async function recordChase() {
     const result = await dispatch(recordInvoiceChase, { invoiceId: invoice.id });
     if (!result.ok) return;
-    showToast({ message: `${invoice.number} marked as chased today. ${hint}`.trim() });
+    showToast({ message: `${invoice.number} marked as chased today` });
     leaveScreen();
+  }
+
+  /** A toast would time out while the mail app is in front. */
+  function confirmAttachment(): Promise<boolean> {
+    return requestConfirmation({
+      title: `Mark ${invoice.number} as chased?`,
+      message: attachmentMessage,
+      confirmLabel: 'Mark chased',
+      cancelLabel: 'Not yet',
+    });
   }
 
   const handleSend = form.handleSubmit(async message => {
     const outcome = await emailInvoice(message);
-    if (outcome !== 'cancelled') await recordChase(outcome === 'attachmentsDownloaded' ? ATTACH_DOWNLOAD_MESSAGE : '');
+    if (outcome === 'cancelled') return;
+    if (outcome === 'attachmentsDownloaded' && !(await confirmAttachment())) return;
+    await recordChase();
   });
 
   return (
@@ -70,11 +82,11 @@ function ReminderForm({ invoice }: { invoice: Invoice }) {
         form={form}
         name="body"
         label="Message"
-        hint="It opens in your own mail app, with the invoice."
+        hint="It opens in your own mail app."
         multiline
         style={styles.message}
       />
-      <Button label="I chased it another way" variant="text" onPress={() => recordChase()} />
+      <Button label="I chased it another way" variant="text" onPress={recordChase} />
     </Page>
   );
 }

@@ -376,6 +376,20 @@ describe('chasing', () => {
     expect(app.services.sharing.composeEmail).toHaveBeenCalledWith(expect.objectContaining({ body: 'Any news?' }));
   });
 
+  it('says to attach the PDF when the mail app cannot take it', async () => {
+    const app = await renderApp({ records, path: '/chase/invoice-1' });
+    jest.mocked(app.services.sharing.composeEmail).mockResolvedValue('attachmentsDownloaded');
+    await pressButton('Send reminder');
+    expect(await screen.findByText(/^The PDF is in your downloads/)).toBeOnTheScreen();
+    expect(app.getData().invoices.get('invoice-1')?.lastChasedDate).toBeNull();
+  });
+
+  it('shows the date last chased on an invoice that is not yet due', async () => {
+    const invoices = [createTestInvoice({ id: 'invoice-1', lastChasedDate: '2027-01-08' })];
+    await renderApp({ records: { invoices }, path: INVOICE_PATH });
+    expect(await screen.findByText('Last chased on 8 Jan 2027')).toBeOnTheScreen();
+  });
+
   it('shows the date last chased on return to the list', async () => {
     await renderApp({ records, path: '/debts' });
     await pressButton('Chase INV-0001');

@@ -14,7 +14,9 @@ import { useFeedback, usePdf } from '../../ui';
 
 type SendOutcome = Awaited<ReturnType<SharingService['composeEmail']>>;
 
-export const ATTACH_DOWNLOAD_MESSAGE = 'The PDF is in your downloads: attach it to the e-mail before you send it.';
+const ATTACH_INVOICE_MESSAGE = 'The PDF is in your downloads: attach it to your message before you send it.';
+const ATTACH_BOTH_MESSAGE =
+  'The invoice and its Form A are in your downloads: attach both to your message before you send it.';
 
 const PDF_MIME_TYPE = 'application/pdf';
 
@@ -53,6 +55,8 @@ export function useInvoiceSharing(invoice: Invoice) {
     pdf,
     recipient,
     hasFormA: formAHtml !== null,
+    /** What to tell the user after an `attachmentsDownloaded` outcome. */
+    attachmentMessage: formAHtml === null ? ATTACH_INVOICE_MESSAGE : ATTACH_BOTH_MESSAGE,
     shareInvoice: () => deliverFiles(files => services.sharing.shareFiles(files)),
     emailInvoice: (message: InvoiceMessage) =>
       deliverFiles(attachments => services.sharing.composeEmail({ ...message, to: recipient, attachments })),

@@ -22,14 +22,15 @@ export function InvoiceNotices({ invoice, commands }: InvoiceCommandProps) {
   const latestReissue = findLatestReissue(invoices, invoice);
   const replacedInvoice = findReplacedInvoice(invoices, invoice);
   const overpaidPence = getInvoiceOverpaidPence(invoice);
+  const isOverdue = isInvoiceOverdue(invoice, today);
   const { lastChasedDate } = invoice;
   const chaseText = lastChasedDate ? `Last chased on ${formatDate(lastChasedDate)}` : 'Not chased yet';
   return (
     <>
-      {isInvoiceOverdue(invoice, today) && (
+      {(isOverdue || (invoice.status === 'sent' && lastChasedDate !== null)) && (
         <RowGroup>
           <ListRow
-            leading={<IconTile icon={BellRing} tone="danger" />}
+            leading={<IconTile icon={BellRing} tone={isOverdue ? 'danger' : 'primary'} />}
             title="Send a reminder"
             subtitle={chaseText}
             onPress={commands.openChase}

@@ -12,7 +12,7 @@ import { useState } from 'react';
 import { useAppNavigation } from '../../../navigation';
 import { useDispatch, useRecords } from '../../../store';
 import { useFeedback } from '../../../ui';
-import { ATTACH_DOWNLOAD_MESSAGE, useInvoiceSharing } from '../useInvoiceSharing';
+import { useInvoiceSharing } from '../useInvoiceSharing';
 
 function describeVoiding(invoice: Invoice): string {
   const paidPence = getInvoicePaidPence(invoice);
@@ -46,7 +46,7 @@ export function useInvoiceCommands(invoice: Invoice) {
     const replacedNumber = findReplacedInvoice(invoices, invoice)?.number;
     const outcome = await emailInvoice(createInvoiceMessage(invoice, { hasFormA: sharing.hasFormA, replacedNumber }));
     if (outcome === 'cancelled') return;
-    const attachmentHint = outcome === 'attachmentsDownloaded' ? ATTACH_DOWNLOAD_MESSAGE : '';
+    const attachmentHint = outcome === 'attachmentsDownloaded' ? sharing.attachmentMessage : '';
     if (invoice.sentDate !== null) {
       if (attachmentHint) showToast({ message: attachmentHint, tone: 'neutral' });
       return;
