@@ -1,5 +1,5 @@
 import { lightPalette } from '@locumfolio/theme';
-import { escape, sumBy } from 'es-toolkit';
+import { escape, sumBy, takeWhile } from 'es-toolkit';
 import type { PrintDocument } from './documentTypes';
 import { createBlockSection, createTextRow, createTitleSection, type Section } from './sections';
 import { PAGE_MARGIN_POINTS, renderTable, type Row } from './tableRows';
@@ -27,18 +27,27 @@ function sumHeights(rows: readonly Row[]): number {
   return sumBy(rows, row => row.height);
 }
 
+/** Returns the height of the leading `sections` that must share a page with the row group before them. */
+function calculateKeptHeight(sections: readonly Section[]): number {
+  const keptSections = takeWhile(sections, section => section.isKeptWithPrevious === true);
+  return sumBy(keptSections, section => section.spaceBefore + sumHeights(section.rowGroups.flat()));
+}
+
 /** Assigns rows to pages here because iOS splits rows and prints a table's header only once. */
 function paginateSections(sections: readonly Section[]): PageTable[][] {
   const pages: PageTable[][] = [];
   let page: PageTable[] = [];
   let usedHeight = 0;
-  for (const { spaceBefore, heading, columnLabels, rowGroups } of sections) {
+  for (const [sectionIndex, { spaceBefore, heading, columnLabels, rowGroups }] of sections.entries()) {
     let table: PageTable | null = null;
     for (const [groupIndex, rows] of rowGroups.entries()) {
       const headingRows = heading && groupIndex === 0 ? [heading] : [];
       const labelRows = columnLabels ? [columnLabels] : [];
       const openingHeight = spaceBefore + sumHeights([...headingRows, ...labelRows]);
-      if (page.length > 0 && usedHeight + (table ? 0 : openingHeight) + sumHeights(rows) > PAGE_CAPACITY) {
+      const isLastGroup = groupIndex === rowGroups.length - 1;
+      const keptHeight = isLastGroup ? calculateKeptHeight(sections.slice(sectionIndex + 1)) : 0;
+      const requiredHeight = (table ? 0 : openingHeight) + sumHeights(rows) + keptHeight;
+      if (page.length > 0 && usedHeight + requiredHeight > PAGE_CAPACITY) {
         pages.push(page);
         page = [];
         usedHeight = 0;

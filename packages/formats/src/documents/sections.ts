@@ -13,6 +13,8 @@ export interface Section {
   columnLabels?: Row;
   /** A page can end only between two groups. */
   rowGroups: Row[][];
+  /** Stays on the page of the preceding row group, so that a total or a note never starts a page. */
+  isKeptWithPrevious?: boolean;
 }
 
 function createParagraphs(lines: readonly string[], style: Paragraph['style']): Paragraph[] {
@@ -62,7 +64,7 @@ function createValueCells(row: LabelledValue, labelWidthPercent: number, valueWi
 }
 
 function createSingleRowSection(row: Row): Section {
-  return { spaceBefore: BLOCK_SPACING, rowGroups: [[row]] };
+  return { spaceBefore: BLOCK_SPACING, rowGroups: [[row]], isKeptWithPrevious: true };
 }
 
 export function createTitleSection({ title, subtitleLines, issuer }: PrintDocument): Section {
@@ -103,6 +105,7 @@ export function createBlockSection(block: DocumentBlock): Section {
       return {
         spaceBefore: 0,
         rowGroups: [block.rows.map(row => createRow([indent, ...createValueCells(row, 42, 22)]))],
+        isKeptWithPrevious: true,
       };
     }
     case 'note':

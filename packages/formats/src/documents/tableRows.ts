@@ -14,9 +14,9 @@ const BORDER_WIDTH = 1;
 const TEXT_STYLES = {
   title: { fontSize: 26, isBold: true, color: lightPalette.primary },
   large: { fontSize: 13, isBold: true, color: lightPalette.text },
-  strong: { fontSize: 10.5, isBold: true, color: lightPalette.text },
-  label: { fontSize: 10, isBold: true, color: lightPalette.primary },
-  body: { fontSize: 10.5, isBold: false, color: lightPalette.text },
+  strong: { fontSize: 10, isBold: true, color: lightPalette.text },
+  label: { fontSize: 9.5, isBold: true, color: lightPalette.primary },
+  body: { fontSize: 10, isBold: false, color: lightPalette.text },
   small: { fontSize: 8.5, isBold: false, color: lightPalette.textSecondary },
 };
 
@@ -40,7 +40,7 @@ export interface Row {
 
 const CELL_APPEARANCES = {
   plain: { css: '', horizontalInset: 0, verticalInset: 0 },
-  ruled: { css: `border-bottom:1pt solid ${lightPalette.border};`, horizontalInset: 0, verticalInset: 2 },
+  ruled: { css: `border-bottom:1pt solid ${lightPalette.border};`, horizontalInset: 0, verticalInset: 1 },
   tinted: { css: `background-color:${lightPalette.primaryContainer};`, horizontalInset: 8, verticalInset: 8 },
 };
 
