@@ -5,6 +5,7 @@ import {
   listLateRows,
   type FormB,
 } from '@locumfolio/domain';
+import { uniq } from 'es-toolkit';
 import { useAppNavigation } from '../../navigation';
 import { useRecords, useToday } from '../../store';
 import { Button, Notice } from '../../ui';
@@ -15,6 +16,13 @@ export function FormBNotices({ formB }: { formB: FormB }) {
   const navigation = useAppNavigation();
   const membershipNumber = useRecords(data => data.profile.pensionMembershipNumber);
   const lateNumbers = listLateRows(formB, useToday()).map(row => row.invoiceNumber);
+  const invoices = useRecords(data => data.invoices);
+  const practices = useRecords(data => data.practices);
+  const practicesWithoutCode = uniq(
+    formB.rows
+      .filter(row => row.practiceCode === '')
+      .flatMap(row => practices.get(invoices.get(row.invoiceId)?.practiceId ?? '') ?? []),
+  );
   const isOpen = formB.status === 'open';
   return (
     <>
@@ -33,6 +41,19 @@ export function FormBNotices({ formB }: { formB: FormB }) {
             variant="neutral"
             onPress={() => navigation.navigate('PensionSettings')}
           />
+        </Notice>
+      )}
+      {isOpen && practicesWithoutCode.length > 0 && (
+        <Notice tone="warning" message="Form B asks for each practice’s code. Its manager can give it to you.">
+          {practicesWithoutCode.map(({ id, name }) => (
+            <Button
+              key={id}
+              label={`Add code for ${name}`}
+              size="small"
+              variant="neutral"
+              onPress={() => navigation.navigate('PracticeEditor', { practiceId: id })}
+            />
+          ))}
         </Notice>
       )}
       {formB.rows.some(row => row.isAdjustment) && (

@@ -1,5 +1,5 @@
-import { recordPayment, voidInvoice, type AccountData } from '@locumfolio/domain';
-import { applyAction, TEST_PRACTICE_ID } from '@locumfolio/domain/testing';
+import { applyChanges, recordPayment, voidInvoice, type AccountData } from '@locumfolio/domain';
+import { applyAction, createTestPractice, TEST_PRACTICE_ID } from '@locumfolio/domain/testing';
 import {
   addPensionedInvoice,
   createPensionAccount,
@@ -69,6 +69,15 @@ describe('the pension screen', () => {
 });
 
 describe('Form B', () => {
+  it('takes a missing practice code from the practice editor', async () => {
+    const account = applyChanges(createPensionAccount(), { practices: [createTestPractice({ pensionable: true })] });
+    await renderAccount(addPensionedInvoice(account, { date: '2026-12-01', paidDate: '2026-12-18' }).data, FORM_B_PATH);
+    await pressButton('Add code for Fernhollow Surgery');
+    await typeText('Practice code', 'B86002');
+    await pressButton('Save practice');
+    expect(await screen.findByText('INV-0001 · B86002')).toBeOnTheScreen();
+  });
+
   it('adds additional contributions to the amount as they are typed', async () => {
     await renderAccount(openData, FORM_B_PATH);
     await typeText('Additional contributions', '50');

@@ -17,7 +17,7 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { useAppNavigation } from '../../navigation';
+import { useAppNavigation, useRecordNavigation } from '../../navigation';
 import { useDispatch, useRecords } from '../../store';
 import {
   Button,
@@ -74,6 +74,7 @@ function DraftRow({ draft, isChecked, onToggle }: { draft: Shift; isChecked: boo
 
 export function DraftShiftsScreen() {
   const navigation = useAppNavigation();
+  const { openTab } = useRecordNavigation();
   const dispatch = useDispatch();
   const { showToast } = useFeedback();
   const drafts = useRecords(data => listDraftShifts(data.shifts));
@@ -97,6 +98,7 @@ export function DraftShiftsScreen() {
           title="No drafts to confirm"
           message="Shifts that you import from a calendar wait here until you confirm them."
         >
+          <Button label="See your shifts" onPress={() => openTab({ screen: 'Shifts' })} />
           <Button
             label="Import from calendar"
             variant="secondary"

@@ -298,6 +298,12 @@ describe('the Shifts tab', () => {
 });
 
 describe('draft shifts', () => {
+  it('leads to the diary when no draft is left', async () => {
+    await openApp('/drafts', { shifts: [createTestShift()] });
+    await pressButton('See your shifts');
+    expect(await screen.findByRole('heading', { name: 'Shifts' })).toBeOnTheScreen();
+  });
+
   it('confirms the ticked drafts, leaving an unticked one and one without a rate', async () => {
     const shifts = [
       createTestShift({ status: 'draft' }),
