@@ -4,7 +4,7 @@ import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import Check from 'lucide-react-native/icons/check';
 import FileText from 'lucide-react-native/icons/file-text';
 import Hospital from 'lucide-react-native/icons/hospital';
-import Landmark from 'lucide-react-native/icons/landmark';
+import Wallet from 'lucide-react-native/icons/wallet';
 import { StyleSheet } from 'react-native';
 import { useAppNavigation } from '../../navigation';
 import { useAccountData } from '../../store';
@@ -31,7 +31,7 @@ export function GettingStarted() {
     },
     {
       screen: 'BankDetails',
-      icon: Landmark,
+      icon: Wallet,
       title: 'Add your bank details',
       detail: 'So practices know where to pay',
       isDone: hasBankDetails,

@@ -123,6 +123,17 @@ describe('adding a shift', () => {
     expect(app.listShifts().map(shift => shift.date)).toEqual(['2027-01-10', '2027-01-24', '2027-02-07']);
   });
 
+  it('says that repeats include the extras', async () => {
+    await openApp('/shift');
+    await pressButton('Add an extra');
+    await pressControl('radio', 'Home visit');
+    await typeText('Amount', '35');
+    await pressButton('Add extra');
+    await pressButton('Repeat, Never');
+    await pressControl('radio', 'Every week');
+    expect(screen.getByText(/more shifts, extras included$/)).toBeOnTheScreen();
+  });
+
   it('repeats on picked dates', async () => {
     const app = await openApp('/shift');
     await pressButton('Repeat, Never');

@@ -1,13 +1,13 @@
 import { listMissingInvoiceDetails, type MissingInvoiceDetail, type Practice } from '@locumfolio/domain';
 import { uniqBy } from 'es-toolkit';
 import Hospital from 'lucide-react-native/icons/hospital';
-import Landmark from 'lucide-react-native/icons/landmark';
 import UserRound from 'lucide-react-native/icons/user-round';
+import Wallet from 'lucide-react-native/icons/wallet';
 import { useAppNavigation } from '../../../navigation';
 import { useRecords } from '../../../store';
 import { IconTile, ListRow, Notice, RowGroup } from '../../../ui';
 
-const FORM_ICONS = { profile: UserRound, bank: Landmark, practice: Hospital };
+const FORM_ICONS = { profile: UserRound, bank: Wallet, practice: Hospital };
 
 /** Names what invoices to `practices` still need. Its forms open above the current screen, which keeps its state. */
 export function MissingDetailsNotice({ practices }: { practices: readonly Practice[] }) {

@@ -32,6 +32,11 @@ const REPEAT_OPTIONS: Option<ShiftRepeat['kind']>[] = [
   { value: 'dates', label: 'On dates I pick' },
 ];
 
+function describeRepeats(repeatCount: number, hasExtras: boolean): string {
+  const countText = formatCount(repeatCount, 'more shift');
+  return hasExtras ? `${countText}, extras included` : countText;
+}
+
 export function ScheduleFields({
   form,
   values,
@@ -77,7 +82,7 @@ export function ScheduleFields({
         {canRepeat && (
           <SelectRow
             label="Repeat"
-            hint={repeatCount > 0 ? formatCount(repeatCount, 'more shift') : undefined}
+            hint={repeatCount > 0 ? describeRepeats(repeatCount, values.extras.length > 0) : undefined}
             error={repeatError}
             options={REPEAT_OPTIONS}
             value={repeat.kind}
