@@ -13,6 +13,7 @@ export function createTestServices(data: AccountData, overrides: ServiceOverride
   const localStore = createMemoryLocalStore();
   const receipts = new Map<string, Uint8Array>();
   const accountSession = { userId: data.profile.id, email: data.profile.email };
+  const connectivityListeners = new Set<(isOnline: boolean) => void>();
   let setSession: (session: Session | null) => void;
 
   const defaults = {
@@ -73,8 +74,9 @@ export function createTestServices(data: AccountData, overrides: ServiceOverride
     pdf: { createPdf: jest.fn(async html => new TextEncoder().encode(html)) },
     connectivity: {
       onChange(listener) {
+        connectivityListeners.add(listener);
         listener(true);
-        return () => {};
+        return () => connectivityListeners.delete(listener);
       },
     },
     clock: { now: () => TEST_NOW },
@@ -87,5 +89,11 @@ export function createTestServices(data: AccountData, overrides: ServiceOverride
     override && typeof override === 'object' ? { ...defaults[name], ...override } : override,
   ]);
   const services: Services = { ...defaults, ...Object.fromEntries(entries) };
-  return { services, server, localStore, setSession: (session: Session | null) => setSession(session) };
+  return {
+    services,
+    server,
+    localStore,
+    setSession: (session: Session | null) => setSession(session),
+    reconnect: () => connectivityListeners.forEach(listener => listener(true)),
+  };
 }

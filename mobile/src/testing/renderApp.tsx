@@ -1,5 +1,6 @@
 import { applyChanges, createEmptyAccountData, type AccountData, type ChangeSet } from '@locumfolio/domain';
 import { createTestAccount } from '@locumfolio/domain/testing';
+import { attachKind, type KindedRecord } from '@locumfolio/sync';
 import { act, render, screen, waitFor } from '@testing-library/react-native';
 import { Dimensions, Linking } from 'react-native';
 import { App } from '../App';
@@ -41,5 +42,13 @@ export async function renderApp({ records, path, services, isSignedIn, width = 3
     return applyChanges(createEmptyAccountData(profile[0], prefs[0]), collections);
   }
 
-  return { ...app, getData };
+  /** Stores `record` on the server, as another device would, and resolves once this device has pulled it. */
+  async function pullRecord({ kind, record }: KindedRecord): Promise<void> {
+    app.server.writeAsAdmin([attachKind(kind, record)]);
+    const previousRows = rows;
+    await act(async () => app.reconnect());
+    await waitFor(() => expect(rows).not.toBe(previousRows));
+  }
+
+  return { ...app, getData, pullRecord };
 }

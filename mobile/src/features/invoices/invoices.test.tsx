@@ -105,6 +105,14 @@ describe('New invoice', () => {
     expect(listInvoicesByNumber(app)).toMatchObject([{ number: 'INV-0001', shiftIds: ['monday'] }]);
   });
 
+  it('leaves out a shift that another device adds during the preview', async () => {
+    const app = await renderApp({ records: { shifts }, path: '/new-invoice' });
+    await pressButton('Preview invoice');
+    await app.pullRecord({ kind: 'shifts', record: createTestShift({ id: 'wednesday', date: '2027-01-06' }) });
+    await pressButton('Save invoice');
+    expect(listInvoicesByNumber(app)).toMatchObject([{ shiftIds: ['monday', 'tuesday'] }]);
+  });
+
   it('opens the saved invoice', async () => {
     await renderApp({ records: { shifts }, path: '/new-invoice' });
     await saveInvoice();

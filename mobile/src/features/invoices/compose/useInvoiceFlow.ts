@@ -19,7 +19,8 @@ export function useInvoiceFlow<Input>({ action, input, isDirty }: Options<Input>
   const dispatch = useDispatch();
   const runDry = useDryRun();
   const { showToast } = useFeedback();
-  const [preview, setPreview] = useState<Invoice | null>(null);
+  // `input` follows sync, so the preview keeps its own: a shift that arrives later must not be billed unseen.
+  const [preview, setPreview] = useState<{ invoice: Invoice; input: Input } | null>(null);
   const isSavedRef = useRef(false);
 
   const closePreview = () => setPreview(null);
@@ -32,17 +33,18 @@ export function useInvoiceFlow<Input>({ action, input, isDirty }: Options<Input>
 
   function openPreview() {
     const result = runDry(action, input);
-    if (result.ok) setPreview(result.value);
+    if (result.ok) setPreview({ invoice: result.value, input });
     else showToast({ message: result.error.message, tone: 'danger' });
   }
 
   async function saveInvoice() {
-    const result = await dispatch(action, input);
+    if (!preview) return;
+    const result = await dispatch(action, preview.input);
     if (!result.ok) return;
     isSavedRef.current = true;
     showToast({ message: `${result.value.number} saved` });
     leaveScreen(() => openInvoice(result.value.id, { replace: true }));
   }
 
-  return { preview, openPreview, closePreview, saveInvoice };
+  return { preview: preview?.invoice ?? null, openPreview, closePreview, saveInvoice };
 }
