@@ -17,7 +17,7 @@ export { PickerRow, SelectRow } from './forms/SelectRow';
 export { SwitchRow } from './forms/SwitchRow';
 export { TextField } from './forms/TextField';
 export { TimeInput } from './forms/TimeInput';
-export { useFormField, useSchemaForm, type SchemaForm } from './forms/useSchemaForm';
+export { useFormField, useRecordForm, useSchemaForm, type SchemaForm } from './forms/useSchemaForm';
 export { Icon } from './Icon';
 export { IconButton } from './IconButton';
 export { Columns } from './layout/Columns';

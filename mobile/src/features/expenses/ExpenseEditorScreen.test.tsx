@@ -44,6 +44,15 @@ describe('the form', () => {
     expect(screen.getByText('Enter an amount above £0.00')).toBeOnTheScreen();
   });
 
+  it('keeps a receipt that another device attached while it was open', async () => {
+    const expense = createTestExpense();
+    const app = await renderApp({ records: { expenses: [expense] }, path: `/expense/${expense.id}` });
+    await typeText('Amount', '4.80');
+    await app.pullRecord({ kind: 'expenses', record: { ...expense, receiptPath: 'receipt-1.jpg' } });
+    await pressButton('Save expense');
+    expect(app.getData().expenses.get(expense.id)).toMatchObject({ amountPence: 480, receiptPath: 'receipt-1.jpg' });
+  });
+
   it('brings back a deleted expense on Undo', async () => {
     const app = await openExpenseWithReceipt();
     await pressButton('Delete expense');

@@ -25,7 +25,7 @@ import {
   RowGroup,
   useFeedback,
   useFormField,
-  useSchemaForm,
+  useRecordForm,
 } from '../../ui';
 import { CategoryFields } from './CategoryFields';
 import { ReceiptField } from './ReceiptField';
@@ -37,8 +37,10 @@ export function ExpenseEditorScreen({ route }: ScreenProps<'ExpenseEditor'>) {
 }
 
 function ExpenseLookup({ expenseId }: { expenseId: string | undefined }) {
-  // The form keeps the expense as it was opened, so a deletion does not replace it while the screen closes.
-  const [expense] = useState(useRecords(data => (expenseId ? data.expenses.get(expenseId) : undefined)));
+  const savedExpense = useRecords(data => (expenseId ? data.expenses.get(expenseId) : undefined));
+  // A deleted expense stays on screen while the page closes.
+  const [openedExpense] = useState(savedExpense);
+  const expense = savedExpense ?? openedExpense;
   return expenseId && !expense ? <NotFoundPage recordName="Expense" /> : <ExpenseForm expense={expense} />;
 }
 
@@ -47,7 +49,8 @@ function ExpenseForm({ expense }: { expense: Expense | undefined }) {
   const account = useAccount();
   const dispatch = useDispatch();
   const { showToast } = useFeedback();
-  const form = useSchemaForm(expenseFormSchema, createExpenseFormValues(expense, useToday()));
+  const [openedDate] = useState(useToday());
+  const form = useRecordForm(expenseFormSchema, createExpenseFormValues(expense, openedDate));
   const dateField = useFormField(form, 'date');
   const receiptField = useFormField(form, 'receiptPath');
   const [unsavedReceiptBytes, setUnsavedReceiptBytes] = useState<Uint8Array | null>(null);

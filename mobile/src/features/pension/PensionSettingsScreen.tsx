@@ -23,7 +23,7 @@ import {
   Text,
   useFeedback,
   useFormField,
-  useSchemaForm,
+  useRecordForm,
 } from '../../ui';
 import { NATION_OPTIONS } from './nationOptions';
 
@@ -41,7 +41,7 @@ export function PensionSettingsScreen() {
   const practices = useRecords(data => listActivePractices(data.practices));
   const dispatch = useDispatch();
   const { showToast } = useFeedback();
-  const form = useSchemaForm(pensionSettingsSchema, {
+  const form = useRecordForm(pensionSettingsSchema, {
     nation,
     pensionEnabled,
     pensionMembershipNumber,

@@ -40,6 +40,14 @@ describe('pension settings', () => {
     expect(practices.get(TEST_PRACTICE_ID)?.pensionable).toBe(true);
   });
 
+  it('keeps a tier that another device changed while it was open', async () => {
+    const app = await renderAccount(createPensionAccount(), '/settings/pension');
+    await typeText('Membership number', '8765 4321');
+    await app.pullRecord({ kind: 'profile', record: { ...app.getData().profile, pensionTierPercent: 9.8 } });
+    await pressButton('Save settings');
+    expect(app.getData().profile).toMatchObject({ pensionMembershipNumber: '87654321', pensionTierPercent: 9.8 });
+  });
+
   it('shows the error for a short membership number', async () => {
     await renderAccount(createPensionAccount(), '/settings/pension');
     await typeText('Membership number', '123');

@@ -18,7 +18,7 @@ import {
   Text,
   useFeedback,
   useFormField,
-  useSchemaForm,
+  useRecordForm,
 } from '../../ui';
 
 const AMOUNT_FIELD_PROPS = { layout: 'row', prefix: '£', inputMode: 'decimal' } as const;
@@ -30,7 +30,7 @@ function PracticeForm({ practice, newPracticeId }: { practice?: Practice; newPra
   const dispatch = useDispatch();
   const { showToast } = useFeedback();
   const isPensionEnabled = useRecords(data => data.profile.pensionEnabled);
-  const form = useSchemaForm(practiceFormSchema, createPracticeFormValues(practice));
+  const form = useRecordForm(practiceFormSchema, createPracticeFormValues(practice));
   const pensionable = useFormField(form, 'pensionable');
   const leaveScreen = useDiscardGuard(form.formState.isDirty);
 

@@ -60,6 +60,17 @@ describe('the practice editor', () => {
     expect(screen.getByText('Enter the practice’s name')).toBeOnTheScreen();
   });
 
+  it('keeps a rate that another device changed while it was open', async () => {
+    const app = await renderApp({ path: EDITOR_PATH });
+    await typeText('Payment terms', '14');
+    await app.pullRecord({ kind: 'practices', record: createTestPractice({ hourlyRatePence: 12_000 }) });
+    await pressButton('Save practice');
+    expect(app.getData().practices.get(TEST_PRACTICE_ID)).toMatchObject({
+      paymentTermsDays: 14,
+      hourlyRatePence: 12_000,
+    });
+  });
+
   it('saves the invoicing terms', async () => {
     const app = await renderApp({ path: EDITOR_PATH });
     await typeText('Payment terms', '14');

@@ -230,6 +230,61 @@ describe('a saved shift', () => {
   });
 });
 
+describe('a shift that another device changes while its form is open', () => {
+  const visit = { id: 'visit', description: 'Home visit', kind: 'fee', amountPence: 5000 } as const;
+  const report = { id: 'report', description: 'Report', kind: 'fee', amountPence: 3000 } as const;
+
+  async function openSyncedShift(overrides?: Partial<Shift>) {
+    const app = await openShift(overrides);
+    const pullShift = (changes: Partial<Shift>) =>
+      app.pullRecord({ kind: 'shifts', record: createTestShift({ id: 'shift-1', ...overrides, ...changes }) });
+    return { ...app, pullShift };
+  }
+
+  it('keeps the other device’s changes to untouched fields', async () => {
+    const app = await openSyncedShift();
+    await typeText('Notes', 'Room 4');
+    await app.pullShift({ ratePence: 12_000, extras: [visit] });
+    await pressButton('Save shift');
+    expect(app.listShifts()).toMatchObject([{ notes: 'Room 4', ratePence: 12_000, extras: [visit] }]);
+  });
+
+  it('keeps what the user typed over successive changes', async () => {
+    const app = await openSyncedShift();
+    await typeText('Notes', 'Room 4');
+    await app.pullShift({ notes: 'Room 1' });
+    await app.pullShift({ notes: 'Room 2' });
+    expect(screen.getByLabelText('Notes')).toHaveDisplayValue('Room 4');
+  });
+
+  it('keeps the user’s removal of an extra', async () => {
+    const app = await openSyncedShift({ extras: [visit, report] });
+    await pressButton(/Home visit/);
+    await pressButton('Remove extra');
+    await app.pullShift({ notes: 'Room 1' });
+    await pressButton('Save shift');
+    expect(app.listShifts()).toMatchObject([
+      { notes: 'Room 1', extras: [{ description: 'Report', amountPence: 3000 }] },
+    ]);
+  });
+
+  it('keeps the other device’s removal of an extra', async () => {
+    const app = await openSyncedShift({ extras: [visit, report] });
+    await typeText('Notes', 'Room 4');
+    await app.pullShift({ extras: [report] });
+    await pressButton('Save shift');
+    expect(app.listShifts()).toMatchObject([{ extras: [{ description: 'Report', amountPence: 3000 }] }]);
+  });
+
+  it('still asks before discarding what the user typed', async () => {
+    const app = await openSyncedShift();
+    await typeText('Notes', 'Room 4');
+    await app.pullShift({ ratePence: 12_000 });
+    await pressButton('Close');
+    expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
+  });
+});
+
 describe('the Shifts tab', () => {
   const records = {
     practices,

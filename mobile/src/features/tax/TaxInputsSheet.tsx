@@ -6,7 +6,7 @@ import {
   type TaxYearSummary,
 } from '@locumfolio/domain';
 import { useDispatch } from '../../store';
-import { Button, Chip, ChipRow, FormTextField, Sheet, Stack, Text, useFormField, useSchemaForm } from '../../ui';
+import { Button, Chip, ChipRow, FormTextField, Sheet, Stack, Text, useFormField, useRecordForm } from '../../ui';
 import { NATION_OPTIONS } from '../pension/nationOptions';
 
 function formatOptionalPence(amountPence: number): string {
@@ -16,7 +16,7 @@ function formatOptionalPence(amountPence: number): string {
 export function TaxInputsSheet({ summary, onClose }: { summary: TaxYearSummary; onClose: () => void }) {
   const { taxYear } = summary;
   const dispatch = useDispatch();
-  const form = useSchemaForm(taxInputsSchema, {
+  const form = useRecordForm(taxInputsSchema, {
     nation: summary.nation,
     otherIncomePence: formatOptionalPence(summary.otherIncomePence),
     taxDeductedPence: formatOptionalPence(summary.taxDeductedPence),

@@ -20,6 +20,22 @@ export function useSchemaForm<Input extends FieldValues, Output>(
   return useForm({ resolver: zodResolver(schema), defaultValues });
 }
 
+/**
+ * A form that edits a saved record. Fields that the user has not edited follow `savedValues`, so that saving cannot
+ * revert a change that sync delivered while the form was open.
+ */
+export function useRecordForm<Input extends FieldValues, Output>(
+  schema: z.ZodType<Output, Input>,
+  savedValues: NoInfer<Input & DefaultValues<Input>>,
+): SchemaForm<Input, Output> {
+  return useForm<Input, unknown, Output>({
+    resolver: zodResolver(schema),
+    defaultValues: savedValues,
+    values: savedValues,
+    resetOptions: { keepDirtyValues: true, keepErrors: true, keepIsSubmitted: true },
+  });
+}
+
 /** Returns the `value`, `onChange` and `error` props that every form control takes. */
 export function useFormField<Input extends FieldValues, Output, Name extends FieldPath<Input>>(
   form: SchemaForm<Input, Output>,

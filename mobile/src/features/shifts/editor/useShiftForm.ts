@@ -11,16 +11,18 @@ import {
   type ShiftFormValues,
   type TimeRange,
 } from '@locumfolio/domain';
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import { useGetAccountData } from '../../../store';
-import { useSchemaForm } from '../../../ui';
+import { useRecordForm } from '../../../ui';
 
 export type ShiftFormState = ReturnType<typeof useShiftForm>;
 
 /** The editor's form, and the edits that change several fields at once. `shift` is absent for a new shift. */
 export function useShiftForm(defaultValues: ShiftFormValues, shift?: Shift) {
   const getData = useGetAccountData();
-  const form = useSchemaForm(shiftFormSchema, defaultValues);
+  // A new shift's defaults depend on the other shifts and on today's date, and must not move once they are shown.
+  const [initialValues] = useState(defaultValues);
+  const form = useRecordForm(shiftFormSchema, shift ? defaultValues : initialValues);
   const values = form.watch();
   const { dirtyFields, isSubmitted } = form.formState;
   const getEditor = () => ({ data: getData(), values, shift });
