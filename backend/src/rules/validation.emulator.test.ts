@@ -1,5 +1,5 @@
 import { assertFails, assertSucceeds } from '@firebase/rules-unit-testing';
-import { MAX_PENCE, RECORD_SCHEMAS, TEXT_LIMITS, type RecordKind } from '@locumfolio/domain';
+import { createTextInput, MAX_PENCE, RECORD_SCHEMAS, TEXT_LIMITS, type RecordKind } from '@locumfolio/domain';
 import * as z from 'zod';
 import { createRulesHarness, type RulesHarness } from '../testing/createRulesHarness';
 import { FULL_RECORDS } from '../testing/rulesFixtures';
@@ -78,6 +78,15 @@ describe('money', () => {
 
   it('accepts a signed amount of negative zero', () =>
     assertSucceeds(harness.pushRecord('pensionSubmissions', { employeeContributionPence: -0 })));
+});
+
+describe('text', () => {
+  it.each(['é', '病', '😀'])('accepts the longest run of %s that a form accepts', character => {
+    const input = createTextInput(TEXT_LIMITS.description);
+    let description = character.repeat(TEXT_LIMITS.description);
+    while (!input.safeParse(description).success) description = description.slice(character.length);
+    return assertSucceeds(harness.pushRecord('expenses', { description }));
+  });
 });
 
 describe('the profile', () => {

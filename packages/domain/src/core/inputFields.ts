@@ -12,8 +12,12 @@ function createParsedInput(parse: (text: string) => number | null, message: stri
   });
 }
 
+/** Counts UTF-16 code units, as the Firestore rules do. zod's `max` counts code points, so it admits more emoji. */
 export function createTextInput(maxLength: number) {
-  return z.string().trim().max(maxLength, `Use ${maxLength} characters or fewer`);
+  return z
+    .string()
+    .trim()
+    .refine(text => text.length <= maxLength, `Use ${maxLength} characters or fewer`);
 }
 
 /** Turns blank text into null, and passes any other text to `input`. */
