@@ -4,7 +4,11 @@ import { getShiftTotalPence, type RateType, type Shift } from '../records/shift'
 import { getWorkedMinutes, hasPositiveLength, type WorkedTime } from './duration';
 
 // Miles are scaled to an integer before multiplying, because 8.7 * 45 is 391.49999999999994 in floating point.
-const MILE_SCALE = 1_000_000;
+export const MILE_SCALE = 1_000_000;
+
+export function scaleMiles(miles: number): number {
+  return Math.round(miles * MILE_SCALE);
+}
 
 export interface PayTerms extends WorkedTime {
   rateType: RateType;
@@ -28,7 +32,7 @@ export function calculateShiftPayPence(terms: PayTerms): number {
 }
 
 export function calculateMileagePence({ roundTripMiles, mileageRatePence }: MileageTerms): number {
-  return divideRoundingHalfUp(Math.round(roundTripMiles * MILE_SCALE) * mileageRatePence, MILE_SCALE);
+  return divideRoundingHalfUp(scaleMiles(roundTripMiles) * mileageRatePence, MILE_SCALE);
 }
 
 /** Returns the two amounts that a shift stores. */

@@ -5,19 +5,18 @@ import { compareStrings } from '../core/text';
 import { listRecordsInRange } from '../finance/recordsInRange';
 import type { AccountData } from '../records/accountData';
 import type { Shift } from '../records/shift';
+import { MILE_SCALE, scaleMiles } from '../shifts/amounts';
 import { getMileageTable } from './taxRates';
-
-// Miles have at most two decimal places, so arithmetic on hundredths is exact.
-function convertToHundredths(miles: number): number {
-  return Math.round(miles * 100);
-}
 
 export function calculateMileageAllowancePence(input: { taxYear: number; annualBusinessMiles: number }): number {
   const { thresholdMiles, higherRatePence, lowerRatePence } = getMileageTable(input.taxYear);
-  const totalHundredths = convertToHundredths(input.annualBusinessMiles);
-  const higherRateHundredths = Math.min(totalHundredths, convertToHundredths(thresholdMiles));
-  const lowerRateHundredths = totalHundredths - higherRateHundredths;
-  return divideRoundingHalfUp(higherRateHundredths * higherRatePence + lowerRateHundredths * lowerRatePence, 100);
+  const totalScaledMiles = scaleMiles(input.annualBusinessMiles);
+  const higherRateScaledMiles = Math.min(totalScaledMiles, scaleMiles(thresholdMiles));
+  const lowerRateScaledMiles = totalScaledMiles - higherRateScaledMiles;
+  return divideRoundingHalfUp(
+    higherRateScaledMiles * higherRatePence + lowerRateScaledMiles * lowerRatePence,
+    MILE_SCALE,
+  );
 }
 
 /** Returns the shifts worked by `today` whose miles are claimed for tax, billed or not, in date order. */
@@ -29,5 +28,5 @@ export function listTaxMileageShifts(data: AccountData, taxYear: number, today: 
 }
 
 export function sumShiftMiles(shifts: readonly Shift[]): number {
-  return sumBy(shifts, shift => convertToHundredths(shift.roundTripMiles)) / 100;
+  return sumBy(shifts, shift => scaleMiles(shift.roundTripMiles)) / MILE_SCALE;
 }

@@ -80,6 +80,7 @@ describe('calculateMileageAllowancePence', () => {
     [2026, 10_001, 550_025],
     [2020, 8.7, 392],
     [2030, 100, 5_500],
+    [2026, 10.045, 552],
   ])('in %i values %d miles at %ip', (taxYear, annualBusinessMiles, expectedPence) => {
     expect(calculateMileageAllowancePence({ taxYear, annualBusinessMiles })).toBe(expectedPence);
   });
