@@ -19,9 +19,14 @@ const HEADER_PATTERNS = {
     /^(?!.*\b(local|original|foreign|target|fee|vat|tax|balance|debit|credit|in|out)\b).*\bamount\b/,
   ],
   moneyOut: [
-    /^((money|paid|payments?|amount) )?(out|debits?|debited|dr|withdrawals?|withdrawn|spent|outflow)( amount)?$/,
+    /^((money|paid|payments?|amount) )?(out|debits?|debited|dr|withdrawals?|withdrawn|spent|outflow)( amount| value)?$/,
+    /^payments$/,
   ],
-  moneyIn: [/^((money|paid|payments?|amount) )?(in|credits?|credited|cr|deposits?|received|inflow)( amount)?$/],
+  moneyIn: [
+    /^((money|paid|payments?|amount) )?(in|credits?|credited|cr|deposits?|received|inflow)( amount| value)?$/,
+    /^(receipts|lodgements)$/,
+  ],
+  type: [/\btype$/],
   balance: [/\bbalance\b/],
   fee: [/^((source|transaction|total) )?(fees?|charges?)( amount)?$/],
   status: [/^((transaction|payment) )?(status|state)$/],

@@ -1,4 +1,4 @@
-import { maxBy, range, sumBy } from 'es-toolkit';
+import { difference, maxBy, range, sumBy } from 'es-toolkit';
 import { hasForeignCurrency, parseAmountCell } from './amountCells';
 import { isDateInAnyOrder } from './dateCells';
 import { listColumnsByRole, type HeaderRole } from './headerNames';
@@ -15,7 +15,9 @@ function findRichestTextColumn(sample: TableSample): number | null {
     listFilledCells(sample, column).filter(
       cell => /[a-z]{2}/i.test(cell) && !isDateInAnyOrder(cell) && !parseAmountCell(cell),
     );
-  const textColumns = range(sample.columnCount).filter(column => listWords(column).length > 0);
+  const textColumns = difference(range(sample.columnCount), listColumnsByRole(sample.header, 'type')).filter(
+    column => listWords(column).length > 0,
+  );
   const countLetters = (cell: string) => cell.replace(/\S*\d\S*|\s/g, '').length;
   return maxBy(textColumns, column => sumBy([...new Set(listWords(column))], countLetters)) ?? null;
 }
@@ -24,7 +26,7 @@ function findRichestTextColumn(sample: TableSample): number | null {
 function inferTextColumns(sample: TableSample) {
   const listColumns = (role: HeaderRole) => listColumnsByRole(sample.header, role);
   const [namedColumn, secondNamedColumn] = [...listColumns('counterparty'), ...listColumns('description')];
-  const descriptionColumn = namedColumn ?? findRichestTextColumn(sample);
+  const descriptionColumn = namedColumn ?? findRichestTextColumn(sample) ?? listColumns('type')[0] ?? null;
   const referenceColumn = listColumns('reference').find(column => column !== descriptionColumn) ?? secondNamedColumn;
   return { descriptionColumn, payerColumn: listColumns('payer')[0] ?? null, referenceColumn: referenceColumn ?? null };
 }

@@ -7,7 +7,10 @@ const DEBIT_TYPE_PATTERN =
 const CREDIT_TYPE_PATTERN =
   /^(credit|cr|c|crdt|in|incoming|(money|paid) in|deposit|income|refund|repayment|payment received|bgc|bac|fpi|top-?up)\.?$/i;
 const DEBIT_PHRASE_PATTERN = /\b(purchase|card[ _]payment|contactless|direct ?debit|standing order|withdrawal)\b/i;
-const CREDIT_PHRASE_PATTERN = /\b(payment received|thank ?you|refund|salary|(bank|giro|counter) credit|credit in)\b/i;
+const CREDIT_PHRASE_PATTERN =
+  /\b(payment received|thank ?you|refund|salary|(bank|giro|counter) credit|credit in|(standing order|payment|transfer|receipt) from)\b/i;
+/** A direct debit that names no payee is the repayment of a credit card, on that card's statement. */
+const CARD_REPAYMENT_PATTERN = /^(direct debit payment|payment by direct debit)\W*$/i;
 
 const PENDING_PATTERN = /^(pending|processing|in progress|scheduled|uncleared|on hold|authori[sz]ed)\.?$/i;
 const REVERTED_PATTERN =
@@ -27,7 +30,8 @@ export function parseDirectionCell(cell: string): Direction | null {
 export function findDirectionHint(cells: readonly string[]): Direction | null {
   const directions = cells.filter(cell => cell.length > 1).map(parseDirectionCell);
   const text = cells.join(' ');
-  if (directions.includes('credit') || CREDIT_PHRASE_PATTERN.test(text)) return 'credit';
+  const isCardRepayment = cells.some(cell => CARD_REPAYMENT_PATTERN.test(cell));
+  if (isCardRepayment || directions.includes('credit') || CREDIT_PHRASE_PATTERN.test(text)) return 'credit';
   return directions.includes('debit') || DEBIT_PHRASE_PATTERN.test(text) ? 'debit' : null;
 }
 

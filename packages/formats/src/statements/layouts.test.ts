@@ -45,6 +45,21 @@ Transaction Date,Details,Amount
 02-Nov-26,OSSERY RAIL,28.40
 05-Nov-26,FERNHOLLOW INV-0042,818.00 CR
 09-Nov-26,TARNWICK INDEMNITY,"1,250.00"`,
+  'a CR marker in a last column without a name': `
+Date Processed,Description,Amount,
+02-Nov-2026,OSSERY RAIL,£28.40,
+05-Nov-2026,FERNHOLLOW INV-0042,£818.00,CR
+09-Nov-2026,TARNWICK INDEMNITY,"£1,250.00",`,
+  'receipts before payments': `
+Date,Details,Receipts,Payments
+02/11/2026,OSSERY RAIL,,28.40
+05/11/2026,FERNHOLLOW STANDING ORDER INV-0042,818.00,
+09/11/2026,TARNWICK INDEMNITY,,1250.00`,
+  'a credit value and a debit value': `
+Date,Details,Credit Value,Debit Value
+02/11/2026,OSSERY RAIL,,28.40
+05/11/2026,FERNHOLLOW STANDING ORDER INV-0042,818.00,
+09/11/2026,TARNWICK INDEMNITY,,1250.00`,
   'a DR suffix on debits only': `
 02/11/26,OSSERY RAIL,28.40DR
 05/11/26,FERNHOLLOW INV-0042,818.00
@@ -117,4 +132,29 @@ it('does not mistake an account that is mostly income for a credit card', () => 
 02/11/2026,Fernhollow Surgery,818.00,818.00`;
 
   expect(parseStatement(Buffer.from(text)).debits).toMatchObject([{ description: 'Ossery Rail' }]);
+});
+
+it('does not mistake a standing order from a practice for spending', () => {
+  const text = `Date,Description,Amount,Balance
+02/11/2026,STANDING ORDER FROM FERNHOLLOW,818.00,818.00
+05/11/2026,OSSERY RAIL,-28.40,789.60
+09/11/2026,TARNWICK MEDICAL,900.00,1689.60`;
+
+  expect(parseStatement(Buffer.from(text)).debits).toMatchObject([{ description: 'OSSERY RAIL' }]);
+});
+
+it.each(['DIRECT DEBIT PAYMENT -', 'Payment By Direct Debit'])('reads "%s" as a card’s repayment', description => {
+  const text = `Date,Description,Amount
+02/11/2026,OSSERY RAIL,28.40
+05/11/2026,${description},-818.00
+09/11/2026,TARNWICK INDEMNITY,1250.00`;
+
+  expect(parseStatement(Buffer.from(text)).credits).toMatchObject([{ amountPence: 81_800 }]);
+});
+
+it('prefers a short reference to a longer transaction type as the description', () => {
+  const text = `Date,Reference,Transaction Type,Money In,Money Out
+02/11/2026,OSSERY,Card Purchase,0.00,28.40`;
+
+  expect(parseStatement(Buffer.from(text)).debits).toMatchObject([{ description: 'OSSERY' }]);
 });

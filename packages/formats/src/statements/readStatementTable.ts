@@ -54,6 +54,15 @@ function isDifferentHeader(cells: string[], header: string[] | null): boolean {
   return header !== null && isHeaderRow(cells) && !isEqual(listNames(cells), listNames(header));
 }
 
+/** Counts the named columns, any unnamed ones that most rows fill, and a last one that holds only CR or DR markers. */
+function countColumns(header: readonly string[], rows: readonly string[][]): number {
+  const usualFilledLength = findMode(rows.map(getFilledLength));
+  const columnCount = Math.max(getFilledLength(header), Math.min(header.length, usualFilledLength));
+  const nextCells = rows.map(cells => getCell(cells, columnCount)).filter(Boolean);
+  const isMarkerColumn = nextCells.length > 0 && nextCells.every(cell => /^(CR|DR)$/i.test(cell));
+  return isMarkerColumn ? columnCount + 1 : columnCount;
+}
+
 /** Finds the table of transactions in a CSV file. Throws `StatementError`. */
 export function readStatementTable(bytes: Uint8Array): StatementTable {
   const fileRows = readCsvRows(bytes);
@@ -70,10 +79,7 @@ export function readStatementTable(bytes: Uint8Array): StatementTable {
   const sampleRows = getSampleRows(rows);
   const transactionRows = sampleRows.some(isTransactionRow) ? sampleRows.filter(isTransactionRow) : sampleRows;
   const usualCellCount = findMode(transactionRows.map(cells => cells.length));
-  const usualFilledLength = findMode(transactionRows.map(getFilledLength));
-  const columnCount = header
-    ? Math.max(getFilledLength(header), Math.min(header.length, usualFilledLength))
-    : usualCellCount;
+  const columnCount = header ? countColumns(header, transactionRows) : usualCellCount;
   return {
     header,
     columnCount,
