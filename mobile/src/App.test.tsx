@@ -1,8 +1,10 @@
 import { createTestShift } from '@locumfolio/domain/testing';
 import { createMemoryLocalStore } from '@locumfolio/sync/testing';
 import { act, screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 import * as financeTotals from '../../packages/domain/src/finance/totals';
 import { pressButton, pressControl, renderApp, typeText } from './testing';
+import { waitForTabTransition } from './testing/userActions';
 
 describe('navigation', () => {
   it.each(['Shifts', 'Practices', 'Invoices', 'Finance'])('opens the %s tab', async name => {
@@ -38,12 +40,22 @@ describe('navigation', () => {
     const { id, email } = app.getData().profile;
     await act(async () => app.setSession(null));
     await act(async () => app.setSession({ userId: id, email }));
+    await waitForTabTransition();
     expect(await screen.findByRole('tab', { name: 'Home' })).toBeOnTheScreen();
   });
 
   it('loads a lazy screen', async () => {
     await renderApp({ path: '/exports' });
     expect(await screen.findByRole('heading', { name: /Export/ })).toBeOnTheScreen();
+  });
+});
+
+describe('screen readers', () => {
+  it('announces a field error', async () => {
+    await renderApp({ path: '/edit-practice' });
+    await pressButton('Save practice');
+    const error = await screen.findByRole('alert');
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(error.props.children);
   });
 });
 
