@@ -6,8 +6,8 @@ import { readPortOffset } from '../emulatorEnvironment';
 import { runScript, startProcess } from './processes';
 import { startBackend } from './startBackend';
 
-/** Not 0, so that tests run beside `npm run dev` and never touch its data. */
-const DEFAULT_PORT_OFFSET = 2000;
+/** Not 0, so that tests run beside `npm run dev`. An offset must not give a port that `fetch` blocks, such as 10080. */
+const DEFAULT_PORT_OFFSET = 3000;
 const PROJECTS_WITHOUT_BACKEND = ['node', 'ios', 'android'];
 const JEST_PROJECTS = [...PROJECTS_WITHOUT_BACKEND, 'emulator'];
 
