@@ -1,3 +1,5 @@
+const { availableParallelism } = require('node:os');
+
 const SOURCE_PATTERN = '\\.(m?js|tsx?)$';
 const EMULATOR_TEST_PATTERN = '\\.emulator\\.test\\.ts$';
 
@@ -42,6 +44,8 @@ function createPhoneProject(platform) {
 }
 
 module.exports = {
+  // The default leaves a core unused, which on two cores means running serially.
+  maxWorkers: Math.min(availableParallelism(), 4),
   testTimeout: 60_000,
   workerIdleMemoryLimit: '1500MB',
   projects: [
