@@ -6,6 +6,7 @@ const DATABASE_VERSION = 1;
 const COUNTER_STORE = 'counters';
 const WRITE_COUNT_KEY = 'writeCount';
 const STORE_NAMES = [...TABLE_NAMES, COUNTER_STORE];
+const REQUESTS_PER_TASK = 250;
 
 interface WriteMessage {
   /** The database's write count after `write`. */
@@ -30,13 +31,17 @@ async function writeRows(database: IDBPDatabase, { write, writeCount }: WriteMes
   try {
     for (const table of TABLE_NAMES) {
       const store = transaction.objectStore(table);
-      for (const row of write.put?.[table] ?? []) requests.push(store.put(row));
+      for (const row of write.put?.[table] ?? []) {
+        requests.push(store.put(row));
+        // Waiting for a request lets the page paint, and keeps the transaction open.
+        if (requests.length % REQUESTS_PER_TASK === 0) await requests.at(-1);
+      }
       for (const id of write.remove?.[table] ?? []) requests.push(store.delete(id));
     }
     requests.push(transaction.objectStore(COUNTER_STORE).put(writeCount, WRITE_COUNT_KEY));
   } catch (error) {
     // A request that throws does not abort the transaction, which would then commit the earlier requests.
-    transaction.abort();
+    if (!transaction.error) transaction.abort();
     await Promise.allSettled(requests);
     throw error;
   }

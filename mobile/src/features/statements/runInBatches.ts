@@ -1,6 +1,8 @@
 import { delay } from 'es-toolkit';
 
-const BATCH_SIZE = 2000;
+const MIN_BATCH_SIZE = 1000;
+/** Each saved batch copies the whole collection, so an unbounded count would make a large import quadratic. */
+const MAX_BATCH_COUNT = 20;
 
 /**
  * Calls `processBatch` on consecutive index ranges, and yields between them so that the screen keeps responding.
@@ -11,12 +13,13 @@ export async function runInBatches(
   processBatch: (startIndex: number, endIndex: number) => boolean | Promise<boolean>,
   onProgress: (fraction: number) => void,
 ): Promise<boolean> {
-  for (let startIndex = 0; startIndex < itemCount; startIndex += BATCH_SIZE) {
+  const batchSize = Math.max(MIN_BATCH_SIZE, Math.ceil(itemCount / MAX_BATCH_COUNT));
+  for (let startIndex = 0; startIndex < itemCount; startIndex += batchSize) {
     if (startIndex > 0) {
       onProgress(startIndex / itemCount);
       await delay(0);
     }
-    if (!(await processBatch(startIndex, startIndex + BATCH_SIZE))) return false;
+    if (!(await processBatch(startIndex, startIndex + batchSize))) return false;
   }
   return true;
 }

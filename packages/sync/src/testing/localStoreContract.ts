@@ -63,6 +63,13 @@ export function describeLocalStoreContract(openStore: OpenStore): void {
       expect((await reopenStore()).expenses).toHaveLength(2000);
     });
 
+    it('stores nothing of a large write that fails at its end', async () => {
+      const expenses = range(2000).map(() => createTestExpense());
+      const rowWithoutId = JSON.parse('{ "id": null }');
+      await expect(store.write({ put: { expenses, deviceValues: [rowWithoutId] } })).rejects.toBeDefined();
+      expect((await reopenStore()).expenses).toEqual([]);
+    });
+
     it('keeps accounts apart', async () => {
       await store.write({ put: { expenses: [expense] } });
       const otherStore = await openStore(`${userId}-other`);
