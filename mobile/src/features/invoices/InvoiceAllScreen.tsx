@@ -6,6 +6,7 @@ import {
   formatShortDate,
   getReadyToInvoice,
   listNextInvoiceNumbers,
+  type InvoiceContent,
   type IsoDate,
   type Shift,
 } from '@locumfolio/domain';
@@ -13,16 +14,24 @@ import { sumBy, uniq, xor } from 'es-toolkit';
 import { useState } from 'react';
 import { useDiscardGuard, useRecordNavigation } from '../../navigation';
 import { useAccountData, useDispatch, useToday } from '../../store';
-import { CheckboxRow, Page, RowGroup, Text, useFeedback } from '../../ui';
+import { CheckboxRow, Page, RowGroup, Text, useFeedback, useIsCompact } from '../../ui';
 import { MissingDetailsNotice } from './compose/MissingDetailsNotice';
 import { NothingToInvoice } from './compose/NothingToInvoice';
 import { PensionableSwitch } from './compose/PensionableSwitch';
 import { TotalFooter } from './compose/TotalFooter';
-import { joinDetails } from './invoiceText';
+import { arrangeRowText, joinDetails } from './invoiceText';
 
 function describeDates(shifts: readonly Shift[], today: IsoDate): string {
   const endShifts = [...shifts.slice(0, 1), ...shifts.slice(-1)];
   return uniq(endShifts.map(shift => formatShortDate(shift.date, today))).join(' to ');
+}
+
+/** Names the pension, because it makes the total higher than "Ready to invoice". */
+function describeTotal(contents: readonly InvoiceContent[]): string {
+  const shiftCount = sumBy(contents, content => content.shiftIds.length);
+  const contributionPence = sumBy(contents, content => content.snapshot.pension?.employerContributionPence ?? 0);
+  const shiftsText = formatCount(shiftCount, 'shift');
+  return contributionPence > 0 ? `${shiftsText} + ${formatPence(contributionPence)} pension` : shiftsText;
 }
 
 export function InvoiceAllScreen() {
@@ -31,6 +40,7 @@ export function InvoiceAllScreen() {
   const { showToast } = useFeedback();
   const data = useAccountData();
   const today = useToday();
+  const isCompact = useIsCompact();
   const [excludedIds, setExcludedIds] = useState<string[]>([]);
   const [pensionableChoices, setPensionableChoices] = useState<Record<string, boolean>>({});
   const leaveScreen = useDiscardGuard(excludedIds.length > 0 || Object.keys(pensionableChoices).length > 0);
@@ -62,16 +72,19 @@ export function InvoiceAllScreen() {
     );
   }
 
-  const renderCheckbox = (draft: (typeof drafts)[number]) => (
-    <CheckboxRow
-      key={draft.practice.id}
-      title={draft.practice.name}
-      subtitle={`${joinDetails(numbers[selectedDrafts.indexOf(draft)] ?? 'Left out', formatCount(draft.shifts.length, 'shift'))}\n${describeDates(draft.shifts, today)}`}
-      value={formatPence(draft.content.totalPence)}
-      isChecked={selectedDrafts.includes(draft)}
-      onChange={() => setExcludedIds(xor(excludedIds, [draft.practice.id]))}
-    />
-  );
+  function renderCheckbox(draft: (typeof drafts)[number]) {
+    const number = numbers[selectedDrafts.indexOf(draft)] ?? 'Left out';
+    const details = `${joinDetails(number, formatCount(draft.shifts.length, 'shift'))}\n${describeDates(draft.shifts, today)}`;
+    return (
+      <CheckboxRow
+        key={draft.practice.id}
+        title={draft.practice.name}
+        {...arrangeRowText(details, draft.content.totalPence, isCompact)}
+        isChecked={selectedDrafts.includes(draft)}
+        onChange={() => setExcludedIds(xor(excludedIds, [draft.practice.id]))}
+      />
+    );
+  }
 
   return (
     <Page
@@ -80,10 +93,7 @@ export function InvoiceAllScreen() {
       footer={
         <TotalFooter
           totalPence={sumBy(selectedDrafts, draft => draft.content.totalPence)}
-          detail={formatCount(
-            sumBy(selectedDrafts, draft => draft.shifts.length),
-            'shift',
-          )}
+          detail={describeTotal(selectedDrafts.map(draft => draft.content))}
           buttonLabel={`Create ${formatCount(selectedDrafts.length, 'invoice')}`}
           onPress={handleCreate}
         />

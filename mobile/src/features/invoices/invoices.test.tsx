@@ -161,6 +161,11 @@ describe('New invoice', () => {
 describe('Invoice all', () => {
   const records = { practices, shifts: [...shifts, createTestShift({ practiceId: otherPractice.id })] };
 
+  it('names the pension that the total includes', async () => {
+    await renderApp({ records: { ...pensionRecords, shifts }, path: '/invoice-all' });
+    expect(await screen.findByText('2 shifts + £103.54 pension')).toBeOnTheScreen();
+  });
+
   it('creates one invoice per practice', async () => {
     const app = await renderApp({ records, path: '/invoice-all' });
     await pressButton('Create 2 invoices');

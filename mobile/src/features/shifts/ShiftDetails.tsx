@@ -97,7 +97,7 @@ export function ShiftDetails({ shift }: { shift: Shift }) {
       )}
       {isReadOnly && (
         <Notice
-          message={`This shift is on ${invoice?.number ?? 'an invoice'}. To change it, void that invoice first.`}
+          message={`This shift is on ${invoice?.number ?? 'an invoice'}. To change it, open the invoice and choose Void and reissue.`}
         />
       )}
     </Page>

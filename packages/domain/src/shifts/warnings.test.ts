@@ -14,7 +14,7 @@ function listWarnings(existingShifts: Partial<Shift>[], overrides: Partial<Shift
 describe('listShiftWarnings', () => {
   it('names the shift that is overlapped', () => {
     expect(listWarnings([{}], { start: '12:00', end: '15:00' })).toEqual([
-      { kind: 'overlap', message: 'It overlaps your 09:00–13:00 at Fernhollow Surgery on Mon 4 Jan.' },
+      { kind: 'overlap', message: 'It overlaps your 09:00–13:00 shift at Fernhollow Surgery on Mon 4 Jan.' },
     ]);
   });
 

@@ -41,7 +41,10 @@ export function listShiftWarnings(
   const warnings = [...overlappingShifts].map((shift): ShiftWarning => {
     const practiceName = data.practices.get(shift.practiceId)?.name ?? 'another practice';
     const date = formatDate(shift.date, 'weekdayDayMonth');
-    return { kind: 'overlap', message: `It overlaps your ${formatTimeRange(shift)} at ${practiceName} on ${date}.` };
+    return {
+      kind: 'overlap',
+      message: `It overlaps your ${formatTimeRange(shift)} shift at ${practiceName} on ${date}.`,
+    };
   });
 
   const rotaMinutes = getRotaMinutes(input);
