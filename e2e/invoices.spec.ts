@@ -23,6 +23,18 @@ async function createInvoice(page: Page): Promise<void> {
   await expect(page.getByRole('heading', { name: 'INV-0001', exact: true })).toBeVisible();
 }
 
+/** Collects the URLs of `mailto:` links, so that no mail app opens. */
+function interceptMailtoLinks(page: Page) {
+  return page.evaluateHandle(() => {
+    const urls: string[] = [];
+    HTMLAnchorElement.prototype.click = function (this: HTMLAnchorElement) {
+      if (this.protocol === 'mailto:') urls.push(this.href);
+      else HTMLElement.prototype.click.call(this);
+    };
+    return urls;
+  });
+}
+
 test('a 60-line invoice downloads with every line, on numbered pages', async ({ page, openAccount }) => {
   const shifts = Array.from({ length: 30 }, (_, index) =>
     createTestShift({ date: addDays('2026-12-01', index), claimMileage: true, mileagePence: 900 }),
@@ -102,6 +114,23 @@ test('a paid invoice is corrected and reissued with its payment @wide', async ({
   await expectAccessible(page);
   const text = readPdfText((await downloadFile(getButton(page, 'Download'))).bytes);
   expect(text).toContain('4 h at £110.00 £440.00');
+});
+
+test('Send downloads the PDF and fills in an e-mail to the practice', async ({ page, openAccount }) => {
+  await openAccount({
+    practices: [createTestPractice({ contactEmail: 'manager@example.com' })],
+    shifts: [createTestShift()],
+  });
+  await createInvoice(page);
+  const mailtoUrls = await interceptMailtoLinks(page);
+
+  const pdf = await downloadFile(getButton(page, 'Send'));
+
+  await expect(page.getByRole('heading', { name: 'Mark INV-0001 as sent?' })).toBeVisible();
+  expect(pdf.name).toBe('INV-0001-Fernhollow-Surgery.pdf');
+  expect(await mailtoUrls.jsonValue()).toEqual([
+    expect.stringMatching(/^mailto:manager@example\.com\?subject=Invoice%20INV-0001.*&body=.*400\.00/),
+  ]);
 });
 
 test('one payment across two debts leaves the balance outstanding', async ({ page, openAccount }) => {

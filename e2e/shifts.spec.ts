@@ -102,3 +102,13 @@ test('keeps the diary in position while another tab is open', async ({ page, ope
   await page.getByRole('tab', { name: 'Shifts' }).click();
   await expect(row).toBeInViewport();
 });
+
+test('a long practice name stays within a 320 px page', async ({ page, openAccount }) => {
+  const practice = createTestPractice({ name: 'Llanfairpwllgwyngyllgogerych Health Centre' });
+  await page.setViewportSize({ width: 320, height: 640 });
+  await openAccount({ practices: [practice] });
+
+  await page.goto(`/practice/${practice.id}`);
+
+  await expect(page.getByRole('heading', { name: practice.name })).toBeInViewport({ ratio: 1 });
+});
