@@ -94,7 +94,7 @@ test('a second browser with an unsynced edit cannot bring a deleted account back
   await page.getByLabel('Type DELETE to confirm').fill('DELETE');
   await expectAccessible(page);
   await page.getByRole('button', { name: 'Delete my account' }).click();
-  await expect(page.getByText('Your account has been deleted.')).toBeVisible();
+  await expect(page.getByText('Your account has been deleted')).toBeVisible();
   await otherPage.context().setOffline(false);
 
   await expect(otherPage.getByLabel('E-mail address')).toBeVisible();
