@@ -2,11 +2,17 @@
 import { addDays } from '@locumfolio/domain';
 import { createTestExpense, createTestInvoice, createTestProfile, createTestShift } from '@locumfolio/domain/testing';
 import type { Page } from '@playwright/test';
-import { createUniqueEmail, downloadFile, expect, readPdfText, signIn, test } from './support';
-
-function clickButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name, exact: true }).last().click();
-}
+import {
+  chooseFile,
+  clickButton,
+  createUniqueEmail,
+  downloadFile,
+  expect,
+  getButton,
+  readPdfText,
+  signIn,
+  test,
+} from './support';
 
 function openTab(page: Page, name: string) {
   return page.getByRole('tab', { name }).click();
@@ -38,9 +44,11 @@ function createRecordsForInvoice42() {
 
 async function importStatement(page: Page, csvText: string) {
   await clickButton(page, 'Import statement');
-  const fileChooser = page.waitForEvent('filechooser');
-  await clickButton(page, 'Choose file');
-  await (await fileChooser).setFiles({ name: 'statement.csv', mimeType: 'text/csv', buffer: Buffer.from(csvText) });
+  await chooseFile(getButton(page, 'Choose file'), {
+    name: 'statement.csv',
+    mimeType: 'text/csv',
+    buffer: Buffer.from(csvText),
+  });
   await clickButton(page, 'Continue');
 }
 

@@ -2,7 +2,7 @@ import { join } from 'node:path';
 import { convertFromUkTime } from '@locumfolio/domain';
 import { createTestPractice } from '@locumfolio/domain/testing';
 import type { Page } from '@playwright/test';
-import { expect, expectAccessible, test } from './support';
+import { chooseFile, expect, expectAccessible, test } from './support';
 
 const CALENDAR_PATH = join(__dirname, '../packages/formats/src/calendars/fixtures/google.ics');
 
@@ -10,12 +10,10 @@ test.use({ startTime: convertFromUkTime('2026-10-01', '09:00') });
 
 async function chooseCalendarFile(page: Page): Promise<void> {
   await page.goto('/import-calendar');
-  const fileChooserPromise = page.waitForEvent('filechooser');
-  await page.getByRole('button', { name: 'Choose an .ics file' }).click();
-  await (await fileChooserPromise).setFiles(CALENDAR_PATH);
+  await chooseFile(page.getByRole('button', { name: 'Choose an .ics file' }), CALENDAR_PATH);
 }
 
-test('imports ticked events from a file as drafts, and offers only the rest next time', async ({
+test('imports checked events from a file as drafts, and offers only the rest next time', async ({
   page,
   openAccount,
 }) => {

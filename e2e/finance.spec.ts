@@ -1,7 +1,7 @@
 import path from 'node:path';
 import { createTestExpense, createTestShift } from '@locumfolio/domain/testing';
 import type { Page } from '@playwright/test';
-import { expect, expectAccessible, test } from './support';
+import { chooseFile, expect, expectAccessible, test } from './support';
 
 const FIXTURES_DIRECTORY = path.join(__dirname, '../packages/formats/src/statements/fixtures');
 
@@ -64,9 +64,10 @@ test('a card statement is imported with its categories', async ({ page, openAcco
   await openAccount();
   await openFinance(page);
   await page.getByRole('button', { name: 'Import statement' }).click();
-  const fileChooser = page.waitForEvent('filechooser');
-  await page.getByRole('button', { name: 'Choose file' }).click();
-  await (await fileChooser).setFiles(path.join(FIXTURES_DIRECTORY, 'natwest-credit-card.csv'));
+  await chooseFile(
+    page.getByRole('button', { name: 'Choose file' }),
+    path.join(FIXTURES_DIRECTORY, 'natwest-credit-card.csv'),
+  );
   await expect(page.getByRole('button', { name: 'Spending is, Positive' })).toBeVisible();
   await expectAccessible(page);
 

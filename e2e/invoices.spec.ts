@@ -8,11 +8,7 @@ import {
 } from '@locumfolio/domain/testing';
 import { createInvoiceHtml } from '@locumfolio/formats';
 import type { Page } from '@playwright/test';
-import { downloadFile, expect, expectAccessible, readPdfText, test } from './support';
-
-function getButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name, exact: true }).last();
-}
+import { downloadFile, expect, expectAccessible, getButton, readPdfText, test } from './support';
 
 /** Creates INV-0001 from all of the only practice's shifts, and leaves its detail open. */
 async function createInvoice(page: Page): Promise<void> {
@@ -68,7 +64,7 @@ test('the phone’s HTML prints on exactly the pages that it numbers', async ({ 
   expect(pages).toEqual(pages.map((_, index) => expect.stringContaining(`Page ${index + 1} of ${pages.length}`)));
 });
 
-test('the ticks survive adding the missing bank details', async ({ page, openAccount }) => {
+test('the selection survives adding the missing bank details', async ({ page, openAccount }) => {
   const records: ChangeSet = {
     profile: createTestProfile({ payee: '', sortCode: '', accountNumber: '' }),
     shifts: [createTestShift(), createTestShift({ date: '2027-01-05' })],

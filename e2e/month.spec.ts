@@ -1,7 +1,7 @@
 import { convertFromUkTime } from '@locumfolio/domain';
 import { createTestPractice } from '@locumfolio/domain/testing';
-import type { Locator, Page } from '@playwright/test';
-import { downloadFile, expect, readCsvRows, readPdfText, test } from './support';
+import type { Page } from '@playwright/test';
+import { chooseFile, downloadFile, expect, getButton, readCsvRows, readPdfText, test } from './support';
 
 // One locum's January: 25 shifts at 8 practices. Each expected amount is a literal, worked out in the comment above it.
 
@@ -41,10 +41,6 @@ const STATEMENT = `Date,Description,Money out,Money in
 31/01/2027,BGC INV0002,,1074.27
 31/01/2027,CALDER MEDICAL,,1275.00
 `;
-
-function getButton(page: Page, name: string | RegExp): Locator {
-  return page.getByRole('button', { name, exact: true }).last();
-}
 
 function formatJanuaryDate(day: number): string {
   return `2027-01-${String(day).padStart(2, '0')}`;
@@ -88,8 +84,11 @@ async function markSent(page: Page): Promise<void> {
 
 async function importStatement(page: Page): Promise<void> {
   await page.goto('/import-statement');
-  const [chooser] = await Promise.all([page.waitForEvent('filechooser'), getButton(page, 'Choose file').click()]);
-  await chooser.setFiles({ name: 'january.csv', mimeType: 'text/csv', buffer: Buffer.from(STATEMENT) });
+  await chooseFile(getButton(page, 'Choose file'), {
+    name: 'january.csv',
+    mimeType: 'text/csv',
+    buffer: Buffer.from(STATEMENT),
+  });
   await getButton(page, 'Continue').click();
 }
 

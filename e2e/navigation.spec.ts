@@ -1,12 +1,8 @@
 import { createTestInvoice } from '@locumfolio/domain/testing';
-import type { Locator, Page } from '@playwright/test';
-import { expect, test } from './support';
+import type { Locator } from '@playwright/test';
+import { expect, getButton, test } from './support';
 
 const MAX_TAB_PRESSES = 60;
-
-function getButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name, exact: true }).last();
-}
 
 /** Reaches `control` with the Tab key alone, then presses Enter. */
 async function activateByKeyboard(control: Locator) {

@@ -1,7 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import { createTestExpense, createTestPractice, createTestShift } from '@locumfolio/domain/testing';
-import type { Download, Page } from '@playwright/test';
-import { downloadFile, expect, expectAccessible, readCsvRows, readPdfText, test } from './support';
+import type { Download } from '@playwright/test';
+import { downloadFile, expect, expectAccessible, getButton, readCsvRows, readPdfText, test } from './support';
 
 const RECORDS = {
   practices: [createTestPractice({ practiceCode: 'B86001' })],
@@ -22,10 +22,6 @@ const RECORDS = {
     createTestExpense({ category: 'travel', travelType: 'fuel', amountPence: 6_000 }),
   ],
 };
-
-function getButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name, exact: true }).last();
-}
 
 test('a pensioned invoice reaches its Form B and the tax year’s figures', async ({ page, openAccount }) => {
   await openAccount(RECORDS);

@@ -1,7 +1,7 @@
 import type { ChangeSet } from '@locumfolio/domain';
 import { createTestPractice, createTestProfile, createTestShift } from '@locumfolio/domain/testing';
 import type { Page } from '@playwright/test';
-import { createAccount, expect, expectAccessible, signIn, test, waitForServiceWorker } from './support';
+import { createAccount, expect, expectAccessible, getButton, signIn, test, waitForServiceWorker } from './support';
 
 const OFFLINE_MESSAGE = 'Offline – changes will sync';
 const PROPAGATION_LIMIT_MS = 15_000;
@@ -11,10 +11,6 @@ const TWO_PRACTICES: ChangeSet = {
   practices: [createTestPractice(), createTestPractice({ id: 'practice-2', name: 'Tarnwick Medical' })],
   shifts: [createTestShift(), createTestShift({ practiceId: 'practice-2', date: '2027-01-05' })],
 };
-
-function getButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name, exact: true }).last();
-}
 
 async function previewInvoice(page: Page, practiceName: RegExp) {
   await page.getByRole('tab', { name: 'Invoices' }).click();

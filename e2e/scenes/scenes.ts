@@ -1,6 +1,7 @@
 import { getMonth, type AccountData } from '@locumfolio/domain';
 import { TEST_TODAY } from '@locumfolio/domain/testing';
 import type { Page } from '@playwright/test';
+import { chooseFile, clickButton, getButton } from '../support/controls';
 
 /** One screen in one state: a path, then any steps that lead from it to that state. */
 export interface Scene {
@@ -26,15 +27,13 @@ const CALENDAR = [
 
 function clickButtons(...names: (string | RegExp)[]) {
   return async (page: Page) => {
-    for (const name of names) await page.getByRole('button', { name, exact: true }).last().click();
+    for (const name of names) await clickButton(page, name);
   };
 }
 
-function chooseFile(name: string, text: string, ...nextButtonNames: (string | RegExp)[]) {
+function chooseTextFile(name: string, text: string, ...nextButtonNames: (string | RegExp)[]) {
   return async (page: Page) => {
-    const fileChooser = page.waitForEvent('filechooser');
-    await clickButtons(/^Choose.* file/)(page);
-    await (await fileChooser).setFiles({ name, mimeType: 'text/plain', buffer: Buffer.from(text) });
+    await chooseFile(getButton(page, /^Choose.* file/), { name, mimeType: 'text/plain', buffer: Buffer.from(text) });
     await clickButtons(...nextButtonNames)(page);
   };
 }
@@ -118,14 +117,14 @@ export function listSeededScenes(data: AccountData): Scene[] {
     { name: 'invoice-menu', path: `/invoice/${overdueId}`, prepare: clickButtons('More') },
     { name: 'invoice-void', path: `/invoice/${overdueId}`, prepare: clickButtons('More', /^Void(?! and)/) },
     { name: 'invoice-mark-paid', path: `/invoice/${overdueId}`, prepare: clickButtons('Mark paid') },
-    { name: 'calendar-events', path: '/import-calendar', prepare: chooseFile('rota.ics', CALENDAR) },
-    { name: 'statement-mapping', path: '/import-statement', prepare: chooseFile('statement.csv', STATEMENT) },
+    { name: 'calendar-events', path: '/import-calendar', prepare: chooseTextFile('rota.ics', CALENDAR) },
+    { name: 'statement-mapping', path: '/import-statement', prepare: chooseTextFile('statement.csv', STATEMENT) },
     {
       name: 'statement-review',
       path: '/import-statement',
-      prepare: chooseFile('statement.csv', STATEMENT, 'Continue'),
+      prepare: chooseTextFile('statement.csv', STATEMENT, 'Continue'),
     },
-    { name: 'statement-error', path: '/import-statement', prepare: chooseFile('statement.pdf', '%PDF-1.7') },
+    { name: 'statement-error', path: '/import-statement', prepare: chooseTextFile('statement.pdf', '%PDF-1.7') },
     { name: 'offline', path: '/', prepare: page => page.context().setOffline(true) },
   ];
 }
