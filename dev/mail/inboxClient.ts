@@ -9,7 +9,7 @@ export interface InboxMessage {
 }
 
 /** Returns the messages to `email`, newest first. */
-export async function listMessages(email: string, portOffset: number): Promise<InboxMessage[]> {
+async function listMessages(email: string, portOffset: number): Promise<InboxMessage[]> {
   const query = new URLSearchParams({ to: email }).toString();
   const response = await fetch(`http://${DEV_HOST}:${getPorts(portOffset).inbox}/messages?${query}`);
   return (await response.json()) as InboxMessage[];

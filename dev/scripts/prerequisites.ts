@@ -7,19 +7,19 @@ import { DEV_HOST, type Ports } from '../ports';
 export class SetupError extends Error {}
 
 const REQUIRED_COMMANDS = [
-  { command: 'java', args: ['-version'], name: 'Java', remedy: 'install a JDK, version 17 or later' },
+  { command: 'java', args: ['-version'], name: 'Java', installHint: 'install a JDK, version 17 or later' },
   {
     command: 'firebase',
     args: ['--version'],
     name: 'The Firebase CLI',
-    remedy: 'run `npm install -g firebase-tools@14`',
+    installHint: 'run `npm install -g firebase-tools@14`',
   },
 ];
 
 export function assertCommandsInstalled(): void {
-  for (const { command, args, name, remedy } of REQUIRED_COMMANDS) {
+  for (const { command, args, name, installHint } of REQUIRED_COMMANDS) {
     // The exit code is checked because macOS has a `java` stub that fails without a JDK.
-    if (spawnSync(command, args).status !== 0) throw new SetupError(`${name} was not found on PATH: ${remedy}.`);
+    if (spawnSync(command, args).status !== 0) throw new SetupError(`${name} was not found on PATH: ${installHint}.`);
   }
 }
 

@@ -64,9 +64,9 @@ export function startProcess(command: string, args: string[], options: ProcessOp
   return managedProcess;
 }
 
-/** Runs a script's `main`, stops whatever it started, and exits with the code that it returned. */
-export async function runScript(main: () => Promise<number>): Promise<never> {
-  const exitCode = await main().catch((error: unknown) => {
+/** Runs a script's `runMain`, stops whatever it started, and exits with the code that it returned. */
+export async function runScript(runMain: () => Promise<number>): Promise<never> {
+  const exitCode = await runMain().catch((error: unknown) => {
     console.error(error instanceof SetupError ? error.message : error);
     return 1;
   });

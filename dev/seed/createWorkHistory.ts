@@ -45,7 +45,7 @@ type Engagement = SamplePractice & { practice: Practice };
 class HistoryBuilder {
   constructor(public data: AccountData) {}
 
-  run<Input, Value>(date: IsoDate, action: Action<Input, Value>, input: Input): Value {
+  applyAction<Input, Value>(date: IsoDate, action: Action<Input, Value>, input: Input): Value {
     const context = { now: convertFromUkTime(date, '00:00'), today: date, createId: randomUUID };
     const result = runAction(action, this.data, input, context);
     if (!result.ok) throw new Error(`Action ${action.name} failed on ${date}: ${result.error.message}`);
@@ -78,7 +78,7 @@ function addShifts(
     const { practice, usualShift } = selectItem(engagements, index + monthIndex);
     const sequenceNumber = monthIndex * dates.length + index;
     const hasHomeVisit = date < today && sequenceNumber % 9 === 4;
-    const [shift] = builder.run(today, saveShift, {
+    const [shift] = builder.applyAction(today, saveShift, {
       ...usualShift,
       practiceId: practice.id,
       date,
@@ -92,26 +92,26 @@ function addShifts(
       repeat: { kind: 'never' },
     });
     if (shift && date < today && sequenceNumber % 61 === 30)
-      builder.run(today, cancelShift, { shiftId: shift.id, feePence: 20_000 });
+      builder.applyAction(today, cancelShift, { shiftId: shift.id, feePence: 20_000 });
   }
 }
 
 function addInvoices(builder: HistoryBuilder, engagements: Engagement[], issueDate: IsoDate, today: IsoDate) {
   for (const { practice, shifts } of getReadyToInvoice(builder.data, issueDate).groups) {
-    const invoiceId = builder.run(issueDate, createInvoice, { shiftIds: shifts.map(shift => shift.id) }).id;
-    builder.run(issueDate, markInvoiceSent, { invoiceId });
+    const invoiceId = builder.applyAction(issueDate, createInvoice, { shiftIds: shifts.map(shift => shift.id) }).id;
+    builder.applyAction(issueDate, markInvoiceSent, { invoiceId });
     const paidDate = addDays(
       issueDate,
       engagements.find(engagement => engagement.practice.id === practice.id)?.daysToPay ?? 0,
     );
-    if (paidDate <= today) builder.run(paidDate, markInvoicePaid, { invoiceId, date: paidDate });
+    if (paidDate <= today) builder.applyAction(paidDate, markInvoicePaid, { invoiceId, date: paidDate });
   }
 }
 
 function addExpenses(builder: HistoryBuilder, dates: IsoDate[], monthIndex: number) {
   for (const [index, date] of dates.entries()) {
     const expense = index === 0 ? MONTHLY_EXPENSE : selectItem(OCCASIONAL_EXPENSES, monthIndex * dates.length + index);
-    builder.run(date, saveExpense, { ...expense, date, receiptPath: null });
+    builder.applyAction(date, saveExpense, { ...expense, date, receiptPath: null });
   }
 }
 
@@ -121,8 +121,8 @@ function submitPastFormBs(builder: HistoryBuilder, today: IsoDate) {
   )) {
     const date = `${addMonths(month, 1)}-01`;
     if (date > today) return;
-    builder.run(date, submitFormB, { month, paymentReference, additionalContributionsPence: 0 });
-    builder.run(date, setFormBPaidDate, { month, paidDate: date });
+    builder.applyAction(date, submitFormB, { month, paymentReference, additionalContributionsPence: 0 });
+    builder.applyAction(date, setFormBPaidDate, { month, paidDate: date });
   }
 }
 
@@ -138,7 +138,7 @@ export function createWorkHistory(
   const engagements = range(size.practiceCount).map(index => {
     const sample = selectItem(SAMPLE_PRACTICES, index);
     const name = index < SAMPLE_PRACTICES.length ? sample.details.name : `${sample.details.name} ${index}`;
-    return { ...sample, practice: history.run(today, savePractice, { ...sample.details, name }) };
+    return { ...sample, practice: history.applyAction(today, savePractice, { ...sample.details, name }) };
   });
 
   for (const monthIndex of range(size.monthCount)) {

@@ -25,7 +25,7 @@ function AppShell() {
   const services = useServices();
   const palette = usePalette();
   const [sessionStore] = useState(() => createSessionStore(services));
-  useEffect(() => sessionStore.getState().start(), [sessionStore]);
+  useEffect(() => sessionStore.getState().subscribeToAuth(), [sessionStore]);
   useUpdatePrompt();
   return (
     <Stack fill gap="none" style={{ backgroundColor: palette.background }}>

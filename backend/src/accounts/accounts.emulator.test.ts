@@ -29,7 +29,7 @@ async function readStoredData(ownerId: string) {
 }
 
 const ERASED_DATA = { hasProfile: false, collectionNames: ['sync'], fileNames: [], hasAuthRecord: false };
-const deleteAccount = () => backend.call('deleteAccount', null, { userId });
+const deleteAccount = () => backend.callFunction('deleteAccount', null, { userId });
 
 beforeEach(async () => {
   backend = createTestBackend();
@@ -62,7 +62,7 @@ describe('deleteAccount', () => {
   });
 
   it('refuses a signed-out caller', async () => {
-    await expect(backend.call('deleteAccount', null)).rejects.toMatchObject({ code: 'unauthenticated' });
+    await expect(backend.callFunction('deleteAccount', null)).rejects.toMatchObject({ code: 'unauthenticated' });
   });
 
   describe('after a failure halfway', () => {

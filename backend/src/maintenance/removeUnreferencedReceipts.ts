@@ -3,7 +3,7 @@ import type { BackendContext } from '../context';
 import { getReceiptDirectory } from '../receipts/receiptFiles';
 
 /** Long enough for Undo, or a device that was offline, to refer to the file again. */
-export const RECEIPT_RETENTION_MS = 30 * 24 * 60 * 60 * 1000;
+const RECEIPT_RETENTION_MS = 30 * 24 * 60 * 60 * 1000;
 
 /** Records when each file was first seen without an expense, and deletes it if that lasts for the retention period. */
 export async function removeUnreferencedReceipts(context: BackendContext, userId: string): Promise<void> {

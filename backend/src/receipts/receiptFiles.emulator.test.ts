@@ -11,10 +11,14 @@ beforeEach(async () => {
 afterEach(() => backend.dispose());
 
 const uploadBytes = (bytes: Buffer) =>
-  backend.call('uploadReceipt', { receiptPath: 'receipt.jpg', jpegBase64: bytes.toString('base64') }, { userId });
+  backend.callFunction(
+    'uploadReceipt',
+    { receiptPath: 'receipt.jpg', jpegBase64: bytes.toString('base64') },
+    { userId },
+  );
 const createJpeg = (byteCount: number) => Buffer.alloc(byteCount, JPEG_BASE64, 'base64');
 const downloadAs = (callerId: string) =>
-  backend.call('downloadReceipt', { receiptPath: 'receipt.jpg' }, { userId: callerId });
+  backend.callFunction('downloadReceipt', { receiptPath: 'receipt.jpg' }, { userId: callerId });
 
 it('returns the bytes that were uploaded', async () => {
   await backend.uploadReceipt(userId);
@@ -42,17 +46,17 @@ describe.each(['uploadReceipt', 'downloadReceipt'] as const)('%s', name => {
   const request = { receiptPath: 'receipt.jpg', jpegBase64: JPEG_BASE64 };
 
   it.each(['../receipt.jpg', 'nested/receipt.jpg', 'receipt.html'])('refuses the path %s', async receiptPath => {
-    await expect(backend.call(name, { ...request, receiptPath }, { userId })).rejects.toMatchObject({
+    await expect(backend.callFunction(name, { ...request, receiptPath }, { userId })).rejects.toMatchObject({
       code: 'invalid-argument',
     });
   });
 
   it('refuses a signed-out caller', async () => {
-    await expect(backend.call(name, request)).rejects.toMatchObject({ code: 'unauthenticated' });
+    await expect(backend.callFunction(name, request)).rejects.toMatchObject({ code: 'unauthenticated' });
   });
 
   it('refuses a deleted user', async () => {
-    await backend.call('deleteAccount', null, { userId });
-    await expect(backend.call(name, request, { userId })).rejects.toMatchObject({ code: 'permission-denied' });
+    await backend.callFunction('deleteAccount', null, { userId });
+    await expect(backend.callFunction(name, request, { userId })).rejects.toMatchObject({ code: 'permission-denied' });
   });
 });

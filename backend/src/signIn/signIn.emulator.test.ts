@@ -15,16 +15,16 @@ afterEach(() => backend.dispose());
 const MINUTE_MS = 60_000;
 const TOKEN_RESPONSE = { customToken: expect.any(String) };
 
-const verifyCode = (code: string, email = EMAIL) => backend.call('verifySignInCode', { email, code });
+const verifyCode = (code: string, email = EMAIL) => backend.callFunction('verifySignInCode', { email, code });
 const getWrongCode = (code: string, distance = 1) => String((Number(code) + distance) % 1e6).padStart(6, '0');
 
-async function guessWrongly(code: string, guessCount: number) {
+async function submitIncorrectCodes(code: string, guessCount: number) {
   for (let index = 0; index < guessCount; index += 1) await verifyCode(getWrongCode(code)).catch(() => null);
 }
 
 describe('requestSignInCode', () => {
   it('e-mails a six-digit code to the trimmed, lower-case address', async () => {
-    await backend.call('requestSignInCode', { email: ' Amara@Example.com ' });
+    await backend.callFunction('requestSignInCode', { email: ' Amara@Example.com ' });
     expect(backend.sentMessages).toMatchObject([{ to: EMAIL, text: expect.stringMatching(/\n\d{6}\n/) }]);
   });
 
@@ -45,7 +45,9 @@ describe('requestSignInCode', () => {
   it.each(['amara', 'a@example.com, b@example.com', 'a@example.com\r\nBcc: b@example.com', 42])(
     'refuses the address %j',
     async email => {
-      await expect(backend.call('requestSignInCode', { email })).rejects.toMatchObject({ code: 'invalid-argument' });
+      await expect(backend.callFunction('requestSignInCode', { email })).rejects.toMatchObject({
+        code: 'invalid-argument',
+      });
     },
   );
 
@@ -86,18 +88,18 @@ describe('verifySignInCode', () => {
 
   it('accepts the right code on the fifth try', async () => {
     const code = await backend.requestCode();
-    await guessWrongly(code, 4);
+    await submitIncorrectCodes(code, 4);
     await expect(verifyCode(code)).resolves.toEqual(TOKEN_RESPONSE);
   });
 
   it('refuses the right code after five wrong tries', async () => {
     const code = await backend.requestCode();
-    await guessWrongly(code, 5);
+    await submitIncorrectCodes(code, 5);
     await expect(verifyCode(code)).rejects.toMatchObject(matchRefusal('locked'));
   });
 
   it('accepts a new code after the last one was locked', async () => {
-    await guessWrongly(await backend.requestCode(), 5);
+    await submitIncorrectCodes(await backend.requestCode(), 5);
     await expect(verifyCode(await backend.requestCode())).resolves.toEqual(TOKEN_RESPONSE);
   });
 
@@ -175,7 +177,8 @@ describe('rate limits', () => {
   });
 
   describe('once an IP address has used its code requests', () => {
-    const requestFrom = (forwardedFor: string) => backend.call('requestSignInCode', { email: EMAIL }, { forwardedFor });
+    const requestFrom = (forwardedFor: string) =>
+      backend.callFunction('requestSignInCode', { email: EMAIL }, { forwardedFor });
     beforeEach(async () => {
       for (const index of range(DEFAULT_RATE_LIMITS.codeRequestsPerIp))
         await backend.requestCode(`user${index}@example.com`);
@@ -192,7 +195,7 @@ describe('rate limits', () => {
   });
 
   it('refuses verifications from an IP address over its limit', async () => {
-    await guessWrongly('000000', DEFAULT_RATE_LIMITS.verificationsPerIp);
+    await submitIncorrectCodes('000000', DEFAULT_RATE_LIMITS.verificationsPerIp);
     await expect(verifyCode(await backend.requestCode())).rejects.toMatchObject({ code: 'resource-exhausted' });
   });
 });

@@ -51,14 +51,14 @@ export function createTestBackend() {
     getNow: () => clock.now,
   });
 
-  function call<Name extends keyof BackendApi>(name: Name, data: unknown, caller: Caller = {}) {
+  function callFunction<Name extends keyof BackendApi>(name: Name, data: unknown, caller: Caller = {}) {
     const rawRequest = { header: () => caller.forwardedFor ?? '192.0.2.1' };
     const request = { data, rawRequest, auth: caller.userId && { uid: caller.userId } } as unknown as CallableRequest;
     return functions[name].run(request) as Promise<BackendApi[Name]['response']>;
   }
 
   async function requestCode(email = EMAIL): Promise<string> {
-    await call('requestSignInCode', { email });
+    await callFunction('requestSignInCode', { email });
     return sentMessages.pop()!.subject.slice(0, 6);
   }
 
@@ -70,16 +70,16 @@ export function createTestBackend() {
     clock,
     sentMessages,
     rejectedAddresses,
-    call,
+    callFunction,
     requestCode,
     getDocuments: (userId: string) => getAccountDocuments(firestore, userId),
     /** Resolves with the uid in the custom token. */
     async signIn(email = EMAIL): Promise<string> {
-      const { customToken } = await call('verifySignInCode', { email, code: await requestCode(email) });
+      const { customToken } = await callFunction('verifySignInCode', { email, code: await requestCode(email) });
       return JSON.parse(Buffer.from(customToken.split('.')[1]!, 'base64url').toString()).uid;
     },
     uploadReceipt: (userId: string, receiptPath = 'receipt.jpg') =>
-      call('uploadReceipt', { receiptPath, jpegBase64: JPEG_BASE64 }, { userId }),
+      callFunction('uploadReceipt', { receiptPath, jpegBase64: JPEG_BASE64 }, { userId }),
     runDailyMaintenance: async () => functions.dailyMaintenance.run({} as ScheduledEvent),
     async dispose() {
       await firestore.terminate();

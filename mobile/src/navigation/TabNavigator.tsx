@@ -25,9 +25,9 @@ function TabBar({ state, navigation }: BottomTabBarProps) {
 export function TabNavigator() {
   const isWide = useIsWide();
   const { engine } = useAccount();
-  const refresh = useCallback(() => engine.syncNow(), [engine]);
+  const refreshAccount = useCallback(() => engine.syncNow(), [engine]);
   return (
-    <RefreshContext value={refresh}>
+    <RefreshContext value={refreshAccount}>
       <Tab.Navigator
         backBehavior={Platform.OS === 'web' ? 'fullHistory' : 'firstRoute'}
         tabBar={props => <TabBar {...props} />}

@@ -7,7 +7,7 @@ import { useUnloadWarning } from './useUnloadWarning';
  * While `hasUnsavedChanges`, asks before the screen is left in any way. Returns a function that leaves without
  * asking, for use after a save: it goes back, or runs the navigation passed to it.
  */
-export function useDiscardGuard(hasUnsavedChanges: boolean): (navigate?: () => void) => void {
+export function useDiscardGuard(hasUnsavedChanges: boolean): (leaveScreen?: () => void) => void {
   const navigation = useNavigation();
   const { requestConfirmation } = useFeedback();
   const isLeavingRef = useRef(false);
@@ -26,8 +26,8 @@ export function useDiscardGuard(hasUnsavedChanges: boolean): (navigate?: () => v
     });
   });
 
-  return (navigate = () => navigation.goBack()) => {
+  return (leaveScreen = () => navigation.goBack()) => {
     isLeavingRef.current = true;
-    navigate();
+    leaveScreen();
   };
 }

@@ -13,7 +13,7 @@ export type SessionStage =
 export interface SessionState {
   stage: SessionStage;
   /** Follows the auth session. Losing it closes the account but keeps its local database. */
-  start: () => Unsubscribe;
+  subscribeToAuth: () => Unsubscribe;
   /** Erases the account from this device, then ends the auth session. */
   signOut: () => Promise<void>;
   /** Resolves with the link that launched the app on the first call only, as the system keeps reporting it. */
@@ -33,13 +33,13 @@ export function createSessionStore(services: Services): StoreApi<SessionState> {
   }
 
   return createStore<SessionState>(set => {
-    async function runTransition(transition: () => Promise<SessionStage>): Promise<void> {
+    async function runTransition(loadNextStage: () => Promise<SessionStage>): Promise<void> {
       await mutex.acquire();
       try {
-        set({ stage: await transition() });
+        set({ stage: await loadNextStage() });
       } catch (error) {
         console.error('Session transition failed', error);
-        set({ stage: { name: 'failed', retry: () => runTransition(transition) } });
+        set({ stage: { name: 'failed', retry: () => runTransition(loadNextStage) } });
       } finally {
         mutex.release();
       }
@@ -73,7 +73,7 @@ export function createSessionStore(services: Services): StoreApi<SessionState> {
       });
     }
 
-    function start() {
+    function subscribeToAuth() {
       const unsubscribe = services.auth.onSessionChange(session => void switchSession(session));
       return () => {
         unsubscribe();
@@ -81,6 +81,6 @@ export function createSessionStore(services: Services): StoreApi<SessionState> {
       };
     }
 
-    return { stage: { name: 'loading' }, start, signOut, claimLaunchUrl };
+    return { stage: { name: 'loading' }, subscribeToAuth, signOut, claimLaunchUrl };
   });
 }

@@ -5,7 +5,7 @@ import type { Services, Session } from '../services/types';
 
 export type ServiceOverrides = { [Name in keyof Services]?: Partial<Services[Name]> };
 
-const subscribe = () => () => {};
+const ignoreListener = () => () => {};
 
 /** In-memory services for one account. An override replaces only the methods that it names. */
 export function createTestServices(data: AccountData, overrides: ServiceOverrides = {}, isSignedIn = true) {
@@ -44,7 +44,7 @@ export function createTestServices(data: AccountData, overrides: ServiceOverride
         return 'pro';
       }),
       restore: jest.fn(async () => 'free'),
-      onChange: subscribe,
+      onChange: ignoreListener,
     },
     calendar: {
       getPermission: async () => 'granted',
@@ -56,7 +56,7 @@ export function createTestServices(data: AccountData, overrides: ServiceOverride
       requestPermission: jest.fn(async () => 'granted'),
       replaceSchedule: jest.fn(async () => {}),
       getLaunchPath: async () => null,
-      onOpen: subscribe,
+      onOpen: ignoreListener,
     },
     appUpdates: null,
     filePicker: { pickFile: jest.fn(async () => null) },

@@ -49,7 +49,7 @@ export class Device {
     this.isSyncing = true;
     await this.getEngine().syncNow();
     this.isSyncing = false;
-    this.world.log(`${this.name} synced: ${this.getEngine().getSnapshot().status.phase}`);
+    this.world.logEvent(`${this.name} synced: ${this.getEngine().getSnapshot().status.phase}`);
     if (this.hasCrashed) await this.restart();
   }
 
@@ -63,19 +63,19 @@ export class Device {
     const result = action({ data, conflicts, flaggedIds, random, context, deletedRecords: this.deletedRecords });
     if (!result?.ok || !(await this.getEngine().commit(() => result)).ok) return;
 
-    this.world.log(`${this.name} ${name}`, this.lastWrite);
+    this.world.logEvent(`${this.name} ${name}`, this.lastWrite);
     history.recordAction(this.name, name, data, result.changes, this.lastWrite);
-    this.rememberDeletions(data, result);
+    this.recordDeletions(data, result);
   }
 
-  private rememberDeletions(data: AccountData, { changes }: Extract<ActionResult<unknown>, { ok: true }>): void {
+  private recordDeletions(data: AccountData, { changes }: Extract<ActionResult<unknown>, { ok: true }>): void {
     const { shifts, expenses } = this.deletedRecords;
     shifts.push(...(changes.shifts ?? []).flatMap(({ id, deleted }) => (deleted && data.shifts.get(id)) || []));
     expenses.push(...(changes.expenses ?? []).flatMap(({ id, deleted }) => (deleted && data.expenses.get(id)) || []));
   }
 
   /** Crashes only inside a sync, because the history must know whether a user's edit was saved. */
-  private crashAtRandom(isUserEdit = false): void {
+  private injectRandomCrash(isUserEdit = false): void {
     if (!this.hasCrashed && !isUserEdit && this.world.injectFault('crash', 0.015)) this.hasCrashed = true;
     if (this.hasCrashed) throw new Error(`Device ${this.name} has crashed`);
   }
@@ -92,26 +92,26 @@ export class Device {
       write: async write => {
         const actionId = write.put?.metadata?.[0]?.lastActionId ?? lastActionId;
         const isUserEdit = actionId !== lastActionId;
-        this.crashAtRandom(isUserEdit);
+        this.injectRandomCrash(isUserEdit);
         if (this.world.injectFault('failed local write', 0.02)) throw new Error('The disk is full');
         await this.disk.write(write);
         lastActionId = actionId;
         this.lastWrite = write;
-        if (write.put?.conflicts) this.world.log(`${this.name} merged`, write);
+        if (write.put?.conflicts) this.world.logEvent(`${this.name} merged`, write);
         this.world.history.conflicts.push(...(write.put?.conflicts ?? []));
-        this.world.check(() => assertLatestEditWon(this.world.history, write));
-        if (!isUserEdit) this.crashAtRandom();
+        this.world.checkInvariant(() => assertLatestEditWon(this.world.history, write));
+        if (!isUserEdit) this.injectRandomCrash();
       },
     };
   }
 
   /** Lets other things happen while a request is in flight, and loses some requests and responses. */
   private async sendRequest<Value>(request: () => Promise<Value>): Promise<Value> {
-    this.crashAtRandom();
+    this.injectRandomCrash();
     if (!this.isOnline) throw new Error(`Device ${this.name} is offline`);
-    await this.world.interleave(this);
+    await this.world.interleaveEvents(this);
     const response = await request();
-    await this.world.interleave(this);
+    await this.world.interleaveEvents(this);
     if (this.world.injectFault('lost response', 0.06)) throw new Error('The response was lost');
     return response;
   }
@@ -119,15 +119,15 @@ export class Device {
   private createRemoteStore(): RemoteStore {
     const { world } = this;
     const store = world.server.createRemoteStore();
-    const push: RemoteStore['push'] = async (cursor, records) => {
+    const pushRecords: RemoteStore['push'] = async (cursor, records) => {
       if (cursor.revision === world.server.head.revision) {
-        world.check(() => assertImportsKeepServerCopy(world.history, world.server, this.name, records));
+        world.checkInvariant(() => assertImportsKeepServerCopy(world.history, world.server, this.name, records));
       }
       const outcome = await store.push(cursor, records);
-      world.log(`${this.name} pushed at revision ${cursor.revision}: ${outcome}`);
+      world.logEvent(`${this.name} pushed at revision ${cursor.revision}: ${outcome}`);
       if (outcome === 'stored') {
         world.history.recordPush(this.name, records, cursor.revision + 1);
-        world.check(() => assertServerInvariants(world.server));
+        world.checkInvariant(() => assertServerInvariants(world.server));
       }
       return outcome;
     };
@@ -138,8 +138,8 @@ export class Device {
         query.kind === 'shifts' ? this.sendRequest(() => store.readPage(query)) : store.readPage(query),
       push: (cursor, records) =>
         this.sendRequest(() => {
-          if (!world.injectFault('delayed push', 0.08)) return push(cursor, records);
-          world.delayedPushes.push(() => push(cursor, records));
+          if (!world.injectFault('delayed push', 0.08)) return pushRecords(cursor, records);
+          world.delayedPushes.push(() => pushRecords(cursor, records));
           throw new Error('The push timed out while still in flight');
         }),
     };

@@ -27,7 +27,7 @@ export interface Edit {
 }
 
 /** Validation reorders keys, so every object is written with the same order of them. */
-function serialise(value: object): string {
+function serializeSorted(value: object): string {
   const nestedKeys = Object.values(value).flatMap((field: unknown) =>
     Array.isArray(field) ? field.flatMap(Object.keys) : [],
   );
@@ -50,11 +50,11 @@ export function listEnteredValues({ kind, record }: KindedRecord): Map<string, s
     case 'invoices':
       return listFields({ dueDate: record.dueDate });
     case 'practices':
-      return listFields({ details: serialise({ ...content, archived: null }), archived: record.archived });
+      return listFields({ details: serializeSorted({ ...content, archived: null }), archived: record.archived });
     case 'shifts':
-      return listFields({ all: serialise({ ...content, invoiceId: null, status: record.status === 'draft' }) });
+      return listFields({ all: serializeSorted({ ...content, invoiceId: null, status: record.status === 'draft' }) });
     default:
-      return listFields({ all: serialise(content) });
+      return listFields({ all: serializeSorted(content) });
   }
 }
 

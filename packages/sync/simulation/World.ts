@@ -50,7 +50,7 @@ export class World {
     return `record-${this.idCount}`;
   }
 
-  log(event: string, write?: LocalWrite): void {
+  logEvent(event: string, write?: LocalWrite): void {
     if (!this.writeTrace) return;
     this.writeTrace(event);
     for (const table of [...RECORD_KINDS, 'conflicts'] as const) {
@@ -58,7 +58,7 @@ export class World {
     }
   }
 
-  check(assertInvariant: () => void): void {
+  checkInvariant(assertInvariant: () => void): void {
     try {
       assertInvariant();
     } catch (error) {
@@ -70,12 +70,12 @@ export class World {
   injectFault(name: string, probability: number): boolean {
     if (!this.hasFaults || !this.random.nextBoolean(probability)) return false;
     this.faultNames.push(name);
-    this.log(`fault: ${name}`);
+    this.logEvent(`fault: ${name}`);
     return true;
   }
 
   /** Runs while a request of `device` is in flight. */
-  async interleave(device: Device): Promise<void> {
+  async interleaveEvents(device: Device): Promise<void> {
     if (this.injectFault('edit during a request', 0.08)) await device.performRandomAction();
     const otherDevice = this.random.pickItem(this.devices.filter(({ isSyncing }) => !isSyncing));
     if (otherDevice && this.injectFault('simultaneous sync', 0.05)) await otherDevice.sync();

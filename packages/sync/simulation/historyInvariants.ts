@@ -83,11 +83,11 @@ export function assertLatestEditWon(history: History, { put }: LocalWrite): void
   for (const conflict of put?.conflicts ?? []) {
     if (conflict.reason !== 'editOverwritten' || conflict.losing.kind !== 'expenses') continue;
     const { id, importHash } = conflict.losing.record;
-    const winner = put?.expenses?.find(expense => expense.id === id);
-    if (importHash !== null || !winner) continue;
-    const winningTimes = listEditsThatSaved(history, attachKind('expenses', winner)).map(edit => edit.updatedAt);
-    const losingTimes = listEditsThatSaved(history, conflict.losing).map(edit => edit.updatedAt);
-    assert(Math.max(...winningTimes) >= Math.min(...losingTimes), `The earlier edit of expense ${id} won`);
+    const keptExpense = put?.expenses?.find(expense => expense.id === id);
+    if (importHash !== null || !keptExpense) continue;
+    const keptEditTimes = listEditsThatSaved(history, attachKind('expenses', keptExpense)).map(edit => edit.updatedAt);
+    const discardedEditTimes = listEditsThatSaved(history, conflict.losing).map(edit => edit.updatedAt);
+    assert(Math.max(...keptEditTimes) >= Math.min(...discardedEditTimes), `The earlier edit of expense ${id} won`);
   }
 }
 

@@ -6,11 +6,11 @@ import { SyncStop } from './SyncStop';
 
 /** Short, because the head is one small document and its timeout decides when a slow network shows as offline. */
 export const HEAD_TIMEOUT_MS = 8_000;
-export const TRANSFER_TIMEOUT_MS = 60_000;
+const TRANSFER_TIMEOUT_MS = 60_000;
 
-async function callServer<Value>(call: () => Promise<Value>, timeoutMs: number): Promise<Value> {
+async function callServer<Value>(sendRequest: () => Promise<Value>, timeoutMs: number): Promise<Value> {
   try {
-    return await withTimeout(call, timeoutMs);
+    return await withTimeout(sendRequest, timeoutMs);
   } catch (cause) {
     throw new SyncStop('offline', { cause });
   }

@@ -1,6 +1,6 @@
 export const POLL_INTERVAL_MS = 10_000;
 export const FIRST_RETRY_DELAY_MS = 2_000;
-export const MAX_RETRY_DELAY_MS = 30_000;
+const MAX_RETRY_DELAY_MS = 30_000;
 
 /** Doubles with each failure up to a cap. `jitter`, from 0 to 1, shortens the delay by up to half. */
 export function calculateRetryDelayMs(failureCount: number, jitter: number): number {

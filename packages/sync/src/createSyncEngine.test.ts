@@ -11,7 +11,7 @@ const expense = createTestExpense();
 describe('commit', () => {
   it('keeps an offline edit and its outbox entry across a restart', async () => {
     const { phone } = await openTwoDevices();
-    await phone.save({ expenses: [expense] });
+    await phone.saveChanges({ expenses: [expense] });
     const restarted = await openTestDevice(phone);
     expect(restarted.getData().expenses.has(expense.id)).toBe(true);
     expect(restarted.getStatus()).toMatchObject({ pendingCount: 1, lastSyncedAt: TEST_NOW });
@@ -38,13 +38,13 @@ describe('commit', () => {
   it('writes only the changed record, its outbox entry and the metadata', async () => {
     const { phone } = await openTwoDevices({ expenses: range(50).map(() => createTestExpense()) });
     const write = jest.spyOn(phone.localStore, 'write');
-    await phone.save({ expenses: [expense] });
+    await phone.saveChanges({ expenses: [expense] });
     expect(Object.values(write.mock.calls[0][0].put!).flat()).toHaveLength(3);
   });
 
   it('keeps the identity of the data when a push is acknowledged', async () => {
     const { phone } = await openTwoDevices();
-    await phone.save({ expenses: [expense] });
+    await phone.saveChanges({ expenses: [expense] });
     const data = phone.getData();
     await phone.sync();
     expect(phone.getData()).toBe(data);
@@ -82,7 +82,7 @@ describe('the local store', () => {
 describe('a pull', () => {
   it('delivers an edit that was made before the last pull and pushed after it', async () => {
     const { phone, laptop } = await openTwoDevices();
-    await phone.save({ expenses: [expense] });
+    await phone.saveChanges({ expenses: [expense] });
     await syncInOrder(laptop, phone, laptop);
     expect(laptop.getData().expenses.has(expense.id)).toBe(true);
   });
@@ -133,7 +133,7 @@ describe('the phase', () => {
     ['accountDeleted', server => server.deleteAccount()],
   ])('becomes %s, with the edit still queued', async (phase, changeServer) => {
     const { server, phone } = await openTwoDevices();
-    await phone.save({ expenses: [expense] });
+    await phone.saveChanges({ expenses: [expense] });
     changeServer(server);
     await phone.sync();
     expect(phone.getStatus()).toMatchObject({ phase, pendingCount: 1 });
@@ -161,7 +161,7 @@ describe('polling', () => {
   it('brings an edit to another device within one interval', async () => {
     const { phone, laptop } = await openPollingDevices();
     laptop.engine.setPolling(true);
-    await phone.save({ expenses: [expense] });
+    await phone.saveChanges({ expenses: [expense] });
     await jest.advanceTimersByTimeAsync(POLL_INTERVAL_MS);
     expect(laptop.getData().expenses.has(expense.id)).toBe(true);
   });
@@ -169,7 +169,7 @@ describe('polling', () => {
   it('costs one read when idle, even with a refused record', async () => {
     const { server, phone, readHead } = await openPollingDevices();
     server.isRefused = () => true;
-    await phone.save({ expenses: [expense] });
+    await phone.saveChanges({ expenses: [expense] });
     await phone.sync();
     const calls = [
       readHead.mockClear(),

@@ -79,7 +79,7 @@ export async function createSyncEngine({
 
   async function storeUserWrite(createWrite: (tables: Tables) => LocalWrite | null): Promise<ActionFailure | null> {
     try {
-      await replica.transact(createWrite);
+      await replica.runTransaction(createWrite);
       return null;
     } catch (error) {
       if (!(error instanceof LocalWriteError)) throw error;
@@ -87,7 +87,7 @@ export async function createSyncEngine({
     }
   }
 
-  async function commit<Value>(
+  async function commitEdit<Value>(
     computeChanges: (data: AccountData) => ActionResult<Value>,
   ): Promise<ActionResult<Value>> {
     let result: ActionResult<Value> = rejectAction('Your records are still loading. Try again in a moment.');
@@ -110,10 +110,10 @@ export async function createSyncEngine({
       listeners.add(listener);
       return () => listeners.delete(listener);
     },
-    commit,
+    commit: commitEdit,
     dismissConflicts: async conflictIds =>
       (await storeUserWrite(() => ({ remove: { conflicts: [...conflictIds] } }))) ?? acceptChanges({}),
-    setDeviceValue: (key, value) => replica.transact(() => ({ put: { deviceValues: [{ id: key, value }] } })),
+    setDeviceValue: (key, value) => replica.runTransaction(() => ({ put: { deviceValues: [{ id: key, value }] } })),
     syncNow() {
       isRetryRequested = true;
       return scheduler.requestAttempt();

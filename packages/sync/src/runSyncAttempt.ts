@@ -29,11 +29,11 @@ async function pullAndMerge({ replica, server, clock, onProgress }: AttemptOptio
   if (isSameCursor(head, localCursor)) return;
   onProgress(0);
   const remoteChanges = await pullChanges({ server, localCursor, head, onProgress });
-  await replica.transact(tables => mergeRemoteChanges(tables, remoteChanges, clock.now()));
+  await replica.runTransaction(tables => mergeRemoteChanges(tables, remoteChanges, clock.now()));
 }
 
 async function storeSyncTime({ replica, clock }: AttemptOptions): Promise<void> {
-  await replica.transact(tables => {
+  await replica.runTransaction(tables => {
     const metadata = getMetadata(tables);
     const isRecent = Math.abs(clock.now() - (metadata.lastSyncedAt ?? 0)) < SYNC_TIME_WRITE_INTERVAL_MS;
     return isRecent ? null : { put: { metadata: [{ ...metadata, lastSyncedAt: clock.now() }] } };
@@ -44,7 +44,7 @@ async function storeSyncTime({ replica, clock }: AttemptOptions): Promise<void> 
 export async function runSyncAttempt(options: AttemptOptions): Promise<void> {
   const { replica, server, onProgress } = options;
   // An empty transaction brings in what other tabs have stored, their cursor included.
-  await replica.transact(() => null);
+  await replica.runTransaction(() => null);
   if (!isSchemaSupported(replica.tables)) throw new SyncStop('updateRequired');
   const entitlement = replica.view.data?.profile.entitlement;
 

@@ -14,14 +14,14 @@ function getContrast(foreground, background) {
 }
 
 function listTextPairs(palette) {
-  const combine = (foregrounds, backgrounds) =>
+  const createColorPairs = (foregrounds, backgrounds) =>
     foregrounds.flatMap(foreground => backgrounds.map(background => [palette[foreground], palette[background]]));
   return [
-    ...combine(
+    ...createColorPairs(
       ['text', 'textSecondary', 'primary', 'danger'],
       ['background', 'surface', 'surfaceMuted', 'primaryContainer'],
     ),
-    ...combine(
+    ...createColorPairs(
       ['textInverse', 'textInverseSecondary', 'accent', 'dangerInverse'],
       ['surfaceInverse', 'sidebar', 'sidebarSelected'],
     ),

@@ -59,7 +59,7 @@ describe('two tabs', () => {
   it('show each other’s edits without reading the database again', async () => {
     const readAll = jest.spyOn(secondTab.localStore, 'readAll');
     const published = new Promise<void>(resolve => secondTab.engine.subscribe(resolve));
-    await firstTab.save({ expenses: [expense] });
+    await firstTab.saveChanges({ expenses: [expense] });
     await published;
     expect(secondTab.getData().expenses.has(expense.id)).toBe(true);
     expect(readAll).not.toHaveBeenCalled();
@@ -75,7 +75,7 @@ describe('two tabs', () => {
   });
 
   it('push an edit once when both sync', async () => {
-    await firstTab.save({ expenses: [expense] });
+    await firstTab.saveChanges({ expenses: [expense] });
     await Promise.all([firstTab.sync(), secondTab.sync()]);
     expect(server.head.revision).toBe(2);
     expect(secondTab.getStatus()).toMatchObject({ phase: 'idle', pendingCount: 0 });

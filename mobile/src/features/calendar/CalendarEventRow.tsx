@@ -38,7 +38,7 @@ export function CalendarEventRow({ row, isChecked, showsProblem, onCheck, onPick
         title={event.title || 'Untitled event'}
         subtitle={`${dateText} · ${describeTime(row)}\n${describeMapping(row, isChecked)}`.trim()}
         isChecked={isChecked}
-        // A ticked row stays enabled, so that a practice that made it a duplicate can be changed.
+        // A checked row stays enabled, so that a practice that made it a duplicate can be changed.
         disabled={row.existingShift !== null && !isChecked}
         onChange={onCheck}
       />

@@ -92,7 +92,7 @@ describe('device events', () => {
     expect([...app.getData().shifts.values()]).toMatchObject([{ date: '2027-01-12', status: 'draft' }]);
   });
 
-  it('keeps a tick that a search hides', async () => {
+  it('keeps a checked event that a search hides', async () => {
     await renderEvents([createEvent()]);
     await pressControl('checkbox', /Fernhollow AM/);
     await typeText('Search events', 'dentist');

@@ -2,7 +2,7 @@ import { listCalendarImportRows, type CalendarEvent, type CalendarEventChoice } 
 import { useMemo, useState } from 'react';
 import { useAccountData } from '../../store';
 
-/** Holds which events are ticked, and the practice and times chosen for each. */
+/** Holds which events are checked, and the practice and times chosen for each. */
 export function useEventSelection(events: readonly CalendarEvent[]) {
   const data = useAccountData();
   const [checkedIds, setCheckedIds] = useState<ReadonlySet<string>>(new Set());

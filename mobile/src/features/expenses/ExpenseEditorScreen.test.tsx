@@ -132,15 +132,15 @@ describe('the upload queue', () => {
   });
 
   it('retries a failed upload', async () => {
-    const upload = jest.fn().mockRejectedValueOnce(new BackendError('timeout', ''));
-    await openNewExpense({ imagePicker, receiptApi: { upload } });
+    const uploadReceipt = jest.fn().mockRejectedValueOnce(new BackendError('timeout', ''));
+    await openNewExpense({ imagePicker, receiptApi: { upload: uploadReceipt } });
     await saveWithReceipt();
-    await waitFor(() => expect(upload).toHaveBeenCalledTimes(2));
+    await waitFor(() => expect(uploadReceipt).toHaveBeenCalledTimes(2));
   });
 
   it('resumes after a restart', async () => {
-    const upload = () => Promise.reject(new BackendError('unreachable', ''));
-    const firstRun = await openNewExpense({ imagePicker, receiptApi: { upload } });
+    const uploadReceipt = () => Promise.reject(new BackendError('unreachable', ''));
+    const firstRun = await openNewExpense({ imagePicker, receiptApi: { upload: uploadReceipt } });
     await saveWithReceipt();
     await act(async () => screen.unmount());
 
@@ -154,12 +154,12 @@ describe('the upload queue', () => {
   it('uploads other receipts while the server refuses one', async () => {
     const uploadedPaths = new Set<string>();
     let refusedPath: string | undefined;
-    async function upload(receiptPath: string) {
+    async function uploadReceipt(receiptPath: string) {
       refusedPath ??= receiptPath;
       if (receiptPath === refusedPath) throw new BackendError('refused', '');
       uploadedPaths.add(receiptPath);
     }
-    await renderApp({ path: '/finance', services: { imagePicker, receiptApi: { upload } } });
+    await renderApp({ path: '/finance', services: { imagePicker, receiptApi: { upload: uploadReceipt } } });
     await pressButton('Add expense');
     await saveWithReceipt();
     await pressButton('Add expense');

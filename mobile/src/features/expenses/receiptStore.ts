@@ -32,10 +32,6 @@ export function listPendingUploads({ data, deviceValues }: EngineSnapshot): stri
   return listPendingPaths(deviceValues).filter(path => data && collectReceiptPaths(data.expenses).has(path));
 }
 
-export function usePendingUploadCount(): number {
-  return useAccountState(state => listPendingUploads(state).length);
-}
-
 export function useIsUploadPending(receiptPath: string): boolean {
   return useAccountState(state => isUploadPending(state.deviceValues, receiptPath));
 }

@@ -12,7 +12,7 @@ export function createReceiptLoader(
 ): (receiptPath: string) => Promise<Uint8Array | null> {
   let failureCount = 0;
 
-  async function download(receiptPath: string): Promise<Uint8Array | null> {
+  async function downloadReceipt(receiptPath: string): Promise<Uint8Array | null> {
     if (failureCount >= MAX_CONSECUTIVE_FAILURES) return null;
     try {
       const jpegBytes = await receiptApi.download(receiptPath);
@@ -25,5 +25,6 @@ export function createReceiptLoader(
     }
   }
 
-  return receiptPath => loadReceipt({ receiptFiles, receiptApi: { ...receiptApi, download } }, userId, receiptPath);
+  return receiptPath =>
+    loadReceipt({ receiptFiles, receiptApi: { ...receiptApi, download: downloadReceipt } }, userId, receiptPath);
 }

@@ -1,4 +1,4 @@
-import { CSV_MIME_TYPE } from '@locumfolio/formats';
+import { CSV_MIME_TYPE, PDF_MIME_TYPE } from '@locumfolio/formats';
 import { useServices } from '../../services/ServicesContext';
 import { useFeedback } from '../../ui';
 
@@ -17,7 +17,7 @@ export function useShareFile() {
   }
 
   return {
-    sharePdf: (name: string, html: string) => shareFile(name, 'application/pdf', pdf.createPdf(html)),
+    sharePdf: (name: string, html: string) => shareFile(name, PDF_MIME_TYPE, pdf.createPdf(html)),
     shareCsv: (name: string, text: string) => shareFile(name, CSV_MIME_TYPE, new TextEncoder().encode(text)),
   };
 }

@@ -19,7 +19,7 @@ export function HomeScreen() {
   const today = useToday();
   return (
     <TabPage
-      eyebrow={formatDate(today, 'longWeekdayDayMonth')}
+      overline={formatDate(today, 'longWeekdayDayMonth')}
       title={greeting}
       actions={
         !isWide && <IconButton icon={Settings} label="Settings" onPress={() => navigation.navigate('Settings')} />

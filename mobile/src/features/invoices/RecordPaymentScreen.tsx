@@ -76,7 +76,7 @@ export function RecordPaymentScreen({ route }: ScreenProps<'RecordPayment'>) {
   const selectedInvoices = practiceInvoices.filter(invoice => invoiceIdsField.value.includes(invoice.id));
   const allocations = allocatePayment(selectedInvoices, parsePence(amountText) ?? 0);
 
-  /** The amount follows the ticks until the user types one of their own. */
+  /** The amount follows the selection until the user types one of their own. */
   function selectInvoices(invoiceIds: string[]) {
     const invoices = unpaidInvoices.filter(invoice => invoiceIds.includes(invoice.id));
     invoiceIdsField.onChange(getIds(invoices));

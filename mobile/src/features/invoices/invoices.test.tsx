@@ -98,7 +98,7 @@ describe('New invoice', () => {
     await pressButton('Save invoice');
   }
 
-  it('bills only the ticked shifts', async () => {
+  it('bills only the checked shifts', async () => {
     const app = await renderApp({ records: { shifts }, path: '/new-invoice' });
     await pressControl('checkbox', /Tue 5 Jan/);
     await saveInvoice();
@@ -119,7 +119,7 @@ describe('New invoice', () => {
     expect(await screen.findByRole('heading', { name: 'INV-0001' })).toBeOnTheScreen();
   });
 
-  it('leaves a future shift unticked', async () => {
+  it('leaves a future shift unchecked', async () => {
     await renderApp({ records: { shifts: [createTestShift({ date: '2027-01-11' })] }, path: '/new-invoice' });
     expect(await screen.findByRole('checkbox', { name: /Not worked yet/ })).not.toBeChecked();
   });
@@ -131,7 +131,7 @@ describe('New invoice', () => {
     expect(screen.queryByRole('button', { name: 'Save invoice' })).toBeNull();
   });
 
-  it('keeps the ticks while a missing detail is added', async () => {
+  it('keeps the selection while a missing detail is added', async () => {
     const records = { shifts, practices: [createTestPractice({ address: '' })] };
     const app = await renderApp({ records, path: '/new-invoice' });
     await pressControl('checkbox', /Tue 5 Jan/);
@@ -175,7 +175,7 @@ describe('Invoice all', () => {
     ]);
   });
 
-  it('leaves out an unticked practice', async () => {
+  it('leaves out an unchecked practice', async () => {
     const app = await renderApp({ records, path: '/invoice-all' });
     await pressControl('checkbox', /Ashby Clinic/);
     await pressButton('Create 1 invoice');
@@ -340,7 +340,7 @@ describe('Record a payment', () => {
   const invoices = [createTestInvoice({ id: 'invoice-1' }), createTestInvoice({ number: 'INV-0002' })];
   const path = '/record-payment?invoiceId=invoice-1';
 
-  it('spreads one payment across the ticked invoices', async () => {
+  it('spreads one payment across the checked invoices', async () => {
     const app = await renderApp({ records: { invoices }, path });
     await pressControl('checkbox', /INV-0002/);
     await typeText('Amount', '£650');
@@ -351,7 +351,7 @@ describe('Record a payment', () => {
     ]);
   });
 
-  it('keeps a typed amount when the ticks change', async () => {
+  it('keeps a typed amount when the selection changes', async () => {
     await renderApp({ records: { invoices }, path });
     await typeText('Amount', '650');
     await pressControl('checkbox', /INV-0002/);

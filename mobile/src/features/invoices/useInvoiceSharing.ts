@@ -4,6 +4,7 @@ import {
   createFormAHtml,
   createInvoiceFileName,
   createInvoiceHtml,
+  PDF_MIME_TYPE,
   type InvoiceMessage,
 } from '@locumfolio/formats';
 import { useMemo } from 'react';
@@ -17,8 +18,6 @@ type SendOutcome = Awaited<ReturnType<SharingService['composeEmail']>>;
 const ATTACH_INVOICE_MESSAGE = 'The PDF is in your downloads: attach it to your message before you send it.';
 const ATTACH_BOTH_MESSAGE =
   'The invoice and its Form A are in your downloads: attach both to your message before you send it.';
-
-const PDF_MIME_TYPE = 'application/pdf';
 
 /** Prepares an invoice's PDF, and shares or e-mails it together with its Form A worksheet, if it has one. */
 export function useInvoiceSharing(invoice: Invoice) {
@@ -40,9 +39,9 @@ export function useInvoiceSharing(invoice: Invoice) {
   }
 
   /** A failure is shown to the user, and resolves as `cancelled`. */
-  async function deliverFiles(deliver: (files: FileContent[]) => Promise<SendOutcome>): Promise<SendOutcome> {
+  async function deliverFiles(sendFiles: (files: FileContent[]) => Promise<SendOutcome>): Promise<SendOutcome> {
     try {
-      const outcome = await deliver(await createFiles());
+      const outcome = await sendFiles(await createFiles());
       if (outcome !== 'cancelled') await dispatch(markInvoiceShared, { invoiceId: invoice.id });
       return outcome;
     } catch {

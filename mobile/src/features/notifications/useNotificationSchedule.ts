@@ -33,7 +33,7 @@ export function useNotificationSchedule(): void {
       await notifications.requestPermission();
     };
 
-    const reconcile = async () => {
+    const reconcileSchedule = async () => {
       const schedule = createSchedule(data, clock.now());
       // iOS can refuse to schedule until the permission is granted, so the request comes first.
       if (schedule.length > 0) await requestPermissionOnce();
@@ -42,7 +42,7 @@ export function useNotificationSchedule(): void {
 
     // The next edit, or the next return to the app, repeats a failed attempt.
     const startReconciling = () =>
-      void reconcile().catch(error => console.warn('Scheduling notifications failed', error));
+      void reconcileSchedule().catch(error => console.warn('Scheduling notifications failed', error));
 
     const timer = setTimeout(startReconciling, RECONCILE_DELAY_MS);
     // Timers stop in the background, and the permission may have changed by the time the user returns.

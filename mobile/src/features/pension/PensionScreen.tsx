@@ -4,6 +4,7 @@ import {
   formatPence,
   formatTaxYear,
   getAmountToPayPence,
+  getEmployeeSharePence,
   getPensionYear,
   listFormBs,
   NATION_LABELS,
@@ -109,7 +110,7 @@ export function PensionScreen() {
         amountPence={totals.pensionablePayPence}
         caption="By the month in which each invoice was paid"
         figures={[
-          { label: 'Your share', amountPence: totals.employeeContributionPence + totals.additionalContributionsPence },
+          { label: 'Your share', amountPence: getEmployeeSharePence(totals) },
           { label: 'Employer share', amountPence: totals.employerContributionPence },
         ]}
       />

@@ -18,14 +18,14 @@ export function PracticeMenu({ practice, onDeleted }: { practice: Practice; onDe
   const { showToast, requestConfirmation } = useFeedback();
   const input = { practiceId: practice.id };
 
-  async function restore() {
+  async function handleRestore() {
     const result = await dispatch(restorePractice, input);
     if (result.ok) showToast({ message: 'Practice restored' });
   }
 
-  async function archive() {
+  async function handleArchive() {
     const result = await dispatch(archivePractice, input);
-    if (result.ok) showToast({ message: 'Practice archived', action: { label: 'Undo', onPress: restore } });
+    if (result.ok) showToast({ message: 'Practice archived', action: { label: 'Undo', onPress: handleRestore } });
   }
 
   async function offerArchiving() {
@@ -34,7 +34,7 @@ export function PracticeMenu({ practice, onDeleted }: { practice: Practice; onDe
       message: `${practice.name} has shifts or invoices. Archive it to keep those records and stop it being offered for new shifts.`,
       confirmLabel: 'Archive practice',
     });
-    if (isConfirmed) await archive();
+    if (isConfirmed) await handleArchive();
   }
 
   async function deleteWithUndo() {
@@ -51,12 +51,17 @@ export function PracticeMenu({ practice, onDeleted }: { practice: Practice; onDe
       title={practice.name}
       items={[
         practice.archived
-          ? { label: 'Restore', description: 'Offer it for new shifts again', icon: ArchiveRestore, onPress: restore }
+          ? {
+              label: 'Restore',
+              description: 'Offer it for new shifts again',
+              icon: ArchiveRestore,
+              onPress: handleRestore,
+            }
           : {
               label: 'Archive',
               description: 'Keep its records, and hide it from new shifts',
               icon: Archive,
-              onPress: archive,
+              onPress: handleArchive,
             },
         !(isInUse && practice.archived) && {
           label: 'Delete practice',

@@ -55,7 +55,7 @@ export function ShiftDetails({ shift }: { shift: Shift }) {
   const invoice = useRecords(data => data.invoices.get(shift.invoiceId ?? ''));
   const isReadOnly = isShiftReadOnly(shift);
 
-  async function reinstate() {
+  async function handleReinstate() {
     const result = await dispatch(reinstateShift, { shiftId: shift.id });
     if (result.ok) showToast({ message: 'Shift reinstated' });
   }
@@ -63,7 +63,7 @@ export function ShiftDetails({ shift }: { shift: Shift }) {
   const footer = isReadOnly ? (
     invoice && <Button label={`View ${invoice.number}`} onPress={() => openInvoice(invoice.id, { replace: true })} />
   ) : (
-    <Button label="Reinstate shift" onPress={reinstate} />
+    <Button label="Reinstate shift" onPress={handleReinstate} />
   );
   return (
     <Page

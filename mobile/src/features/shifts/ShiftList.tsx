@@ -19,18 +19,18 @@ const HEADING_HEIGHT = spacing.lg + typography.subheading.lineHeight + spacing.s
 // Keeps the first row clear of the sticky heading.
 const INITIAL_SCROLL_PARAMS = { viewOffset: -HEADING_HEIGHT };
 
-function MonthHeading({ summary, isStuck }: { summary: MonthSummary; isStuck: boolean }) {
+function MonthHeading({ summary, isSticky }: { summary: MonthSummary; isSticky: boolean }) {
   const styles = useStyles();
   const gutter = usePageGutter();
-  // A stuck heading is a copy that is drawn outside the list's padding.
+  // A sticky heading is a copy that is drawn outside the list's padding.
   return (
     <Row
       wrap
       gap="none"
       align="baseline"
       justify="space-between"
-      aria-hidden={isStuck}
-      style={[styles.heading, isStuck && { paddingHorizontal: gutter }]}
+      aria-hidden={isSticky}
+      style={[styles.heading, isSticky && { paddingHorizontal: gutter }]}
     >
       <Text variant="subheading" role="heading" style={styles.month}>
         {formatMonth(summary.month)}
@@ -70,7 +70,7 @@ export function ShiftList({ shifts, initialDate, header, emptyState }: Props) {
   const renderItem = useCallback(
     ({ item, target }: ListRenderItemInfo<DiaryItem>) =>
       item.kind === 'month' ? (
-        <MonthHeading summary={item} isStuck={target === 'StickyHeader'} />
+        <MonthHeading summary={item} isSticky={target === 'StickyHeader'} />
       ) : (
         <CardSegment isFirst={item.isFirst} isLast={item.isLast}>
           <ShiftRow shift={item.shift} onPress={openShift} />

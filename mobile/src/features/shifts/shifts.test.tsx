@@ -370,7 +370,7 @@ describe('draft shifts', () => {
     expect(await screen.findByRole('heading', { name: 'Shifts' })).toBeOnTheScreen();
   });
 
-  it('confirms the ticked drafts, leaving an unticked one and one without a rate', async () => {
+  it('confirms the checked drafts, leaving an unchecked one and one without a rate', async () => {
     const shifts = [
       createTestShift({ status: 'draft' }),
       createTestShift({ status: 'draft', date: '2027-01-05', practiceId: 'ossery' }),

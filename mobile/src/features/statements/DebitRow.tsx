@@ -15,12 +15,12 @@ import { CheckboxMark, Icon, PressableRow, Row, Stack, Text } from '../../ui';
 interface Props {
   debit: ImportCandidate;
   classification: ExpenseClassification;
-  isTicked: boolean;
-  onTick: (isTicked: boolean) => void;
+  isChecked: boolean;
+  onCheckedChange: (isChecked: boolean) => void;
   onChooseCategory: () => void;
 }
 
-export function DebitRow({ debit, classification, isTicked, onTick, onChooseCategory }: Props) {
+export function DebitRow({ debit, classification, isChecked, onCheckedChange, onChooseCategory }: Props) {
   const description = debit.description || 'No description';
   const date = formatDate(debit.date);
   const amount = formatPence(debit.amountPence);
@@ -31,12 +31,12 @@ export function DebitRow({ debit, classification, isTicked, onTick, onChooseCate
     <Row gap="none" align="stretch">
       <PressableRow
         role="checkbox"
-        aria-checked={isTicked}
+        aria-checked={isChecked}
         aria-label={compact([description, date, amount, warning]).join(', ')}
-        onPress={() => onTick(!isTicked)}
+        onPress={() => onCheckedChange(!isChecked)}
         style={styles.checkbox}
       >
-        <CheckboxMark isChecked={isTicked} />
+        <CheckboxMark isChecked={isChecked} />
         <Stack fill gap="none">
           <Text variant="bodyStrong" numberOfLines={3}>
             {description}

@@ -1,4 +1,4 @@
-import { settleQuestion, type ColumnMapping, type StatementTable } from '@locumfolio/formats';
+import { markQuestionAnswered, type ColumnMapping, type StatementTable } from '@locumfolio/formats';
 import { useMemo, useState } from 'react';
 import { Button, RowGroup, SelectRow } from '../../ui';
 import { listColumnOptions } from './columnOptions';
@@ -51,7 +51,7 @@ export function MappingFields({ table, mapping, onChange }: Props) {
           label="Date order"
           options={DATE_ORDER_OPTIONS}
           value={mapping.dateOrder}
-          onChange={dateOrder => onChange(settleQuestion({ ...mapping, dateOrder }, 'dateOrder'))}
+          onChange={dateOrder => onChange(markQuestionAnswered({ ...mapping, dateOrder }, 'dateOrder'))}
         />
         <SelectRow<number | null>
           label="Description"
@@ -63,14 +63,14 @@ export function MappingFields({ table, mapping, onChange }: Props) {
           label={mapping.moneyInColumn === null ? 'Amount' : 'Money out'}
           options={options}
           value={mapping.amountColumn}
-          onChange={amountColumn => onChange(settleQuestion({ ...mapping, amountColumn }, 'amountColumn'))}
+          onChange={amountColumn => onChange(markQuestionAnswered({ ...mapping, amountColumn }, 'amountColumn'))}
         />
         {hasSignedAmounts && (
           <SelectRow
             label="Spending is"
             options={SIGN_OPTIONS}
             value={mapping.spendingSign}
-            onChange={spendingSign => onChange(settleQuestion({ ...mapping, spendingSign }, 'direction'))}
+            onChange={spendingSign => onChange(markQuestionAnswered({ ...mapping, spendingSign }, 'direction'))}
           />
         )}
         {visibleColumns.map(({ field, label, hint }) => (

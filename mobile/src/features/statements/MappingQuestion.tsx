@@ -2,7 +2,7 @@ import { formatDate, formatPence } from '@locumfolio/domain';
 import {
   listDateReadings,
   reverseDirections,
-  settleQuestion,
+  markQuestionAnswered,
   type ColumnMapping,
   type StatementRows,
   type StatementTable,
@@ -76,7 +76,7 @@ export function MappingQuestion(props: Props) {
           label={label}
           variant="neutral"
           size="small"
-          onPress={() => props.onChange(settleQuestion(mapping, question))}
+          onPress={() => props.onChange(markQuestionAnswered(mapping, question))}
         />
       ))}
     </Notice>

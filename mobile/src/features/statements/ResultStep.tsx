@@ -40,7 +40,7 @@ interface Props {
 function RowCounts({ review, result }: Pick<Props, 'review' | 'result'>) {
   const counts = [
     { count: result.duplicateCount, icon: Copy, name: 'duplicate', subtitle: 'Already imported, so left out' },
-    { count: result.untickedCount, icon: SquareMinus, name: 'unselected row', subtitle: 'You left these out' },
+    { count: result.uncheckedCount, icon: SquareMinus, name: 'unselected row', subtitle: 'You left these out' },
     { count: review.credits.length, icon: ArrowDownLeft, name: 'credit', subtitle: 'Money in is never an expense' },
     {
       count: review.skippedRows.length,

@@ -55,13 +55,13 @@ export function ReviewStep({ review, progress, onBack, onImport }: Props) {
   const { candidates } = review;
   const { requestConfirmation } = useFeedback();
   const selection = useDebitSelection(candidates);
-  const { tickedRows } = selection;
+  const { checkedRows } = selection;
   const [query, setQuery] = useState('');
   const [categoryRequest, setCategoryRequest] = useState<CategoryRequest | null>(null);
   const deferredQuery = useDeferredValue(query);
   const rows = useMemo(() => searchExpenses(candidates, deferredQuery), [candidates, deferredQuery]);
-  const tickedPence = useMemo(() => sumBy(tickedRows, row => row.amountPence), [tickedRows]);
-  const tickedVisibleRows = rows === candidates ? tickedRows : rows.filter(selection.isTicked);
+  const checkedPence = useMemo(() => sumBy(checkedRows, row => row.amountPence), [checkedRows]);
+  const checkedVisibleRows = rows === candidates ? checkedRows : rows.filter(selection.isChecked);
   useDiscardGuard(selection.isEdited || progress !== null);
 
   async function handleBack() {
@@ -92,19 +92,19 @@ export function ReviewStep({ review, progress, onBack, onImport }: Props) {
           <Stack fill>
             <CheckboxRow
               title={rows === candidates ? 'Select all' : 'Select all matches'}
-              isChecked={tickedVisibleRows.length === rows.length}
-              onChange={isChecked => selection.setTicked(rows, isChecked)}
+              isChecked={checkedVisibleRows.length === rows.length}
+              onChange={isChecked => selection.setChecked(rows, isChecked)}
             />
           </Stack>
           <Button
             label="Set category"
             variant="text"
             size="small"
-            disabled={tickedVisibleRows.length === 0}
+            disabled={checkedVisibleRows.length === 0}
             onPress={() =>
               setCategoryRequest({
-                title: `Category for ${formatCount(tickedVisibleRows.length, 'row')}`,
-                rows: tickedVisibleRows,
+                title: `Category for ${formatCount(checkedVisibleRows.length, 'row')}`,
+                rows: checkedVisibleRows,
               })
             }
           />
@@ -113,7 +113,7 @@ export function ReviewStep({ review, progress, onBack, onImport }: Props) {
     </>
   );
 
-  const importLabel = `Import ${formatCount(tickedRows.length, 'expense')} · ${formatPence(tickedPence)}`;
+  const importLabel = `Import ${formatCount(checkedRows.length, 'expense')} · ${formatPence(checkedPence)}`;
   return (
     <Page
       title="Choose expenses"
@@ -123,7 +123,7 @@ export function ReviewStep({ review, progress, onBack, onImport }: Props) {
         <>
           <ProgressIndicator progress={progress} />
           <Button
-            label={tickedRows.length > 0 ? importLabel : 'Continue without expenses'}
+            label={checkedRows.length > 0 ? importLabel : 'Continue without expenses'}
             onPress={() => onImport(selection.listImportRows())}
           />
         </>
@@ -138,8 +138,8 @@ export function ReviewStep({ review, progress, onBack, onImport }: Props) {
             <DebitRow
               debit={debit}
               classification={selection.getClassification(debit)}
-              isTicked={selection.isTicked(debit)}
-              onTick={isTicked => selection.setTicked([debit], isTicked)}
+              isChecked={selection.isChecked(debit)}
+              onCheckedChange={isChecked => selection.setChecked([debit], isChecked)}
               onChooseCategory={() => requestRowCategory(debit)}
             />
           </CardSegment>

@@ -98,7 +98,7 @@ describe('the mapping', () => {
 });
 
 describe('the review', () => {
-  it('leaves unticked a row that matches a manual expense', async () => {
+  it('leaves unchecked a row that matches a manual expense', async () => {
     await reviewStatement({ expenses: [createTestExpense({ date: '2027-01-06', amountPence: 2840 })] });
     expect(await screen.findByRole('checkbox', { name: /OSSERY RAIL.*May repeat/ })).not.toBeChecked();
   });

@@ -1,20 +1,20 @@
 import type { ExpenseClassification, ImportCandidate, ImportRow } from '@locumfolio/domain';
 import { useMemo, useState } from 'react';
 
-/** Holds the user's ticks and categories. Rows start ticked, except those that may repeat a manual expense. */
+/** Holds the user's selection and categories. Rows start checked, except those that may repeat a manual expense. */
 export function useDebitSelection(candidates: readonly ImportCandidate[]) {
-  const [initialUntickedRows] = useState(() => new Set(candidates.filter(row => row.matchingExpense)));
-  const [untickedRows, setUntickedRows] = useState(initialUntickedRows);
+  const [initialUncheckedRows] = useState(() => new Set(candidates.filter(row => row.matchingExpense)));
+  const [uncheckedRows, setUncheckedRows] = useState(initialUncheckedRows);
   const [classifications, setClassifications] = useState(new Map<ImportCandidate, ExpenseClassification>());
-  const tickedRows = useMemo(() => candidates.filter(row => !untickedRows.has(row)), [candidates, untickedRows]);
+  const checkedRows = useMemo(() => candidates.filter(row => !uncheckedRows.has(row)), [candidates, uncheckedRows]);
 
-  function setTicked(rows: readonly ImportCandidate[], isTicked: boolean) {
-    const nextRows = new Set(untickedRows);
+  function setChecked(rows: readonly ImportCandidate[], isChecked: boolean) {
+    const nextRows = new Set(uncheckedRows);
     for (const row of rows) {
-      if (isTicked) nextRows.delete(row);
+      if (isChecked) nextRows.delete(row);
       else nextRows.add(row);
     }
-    setUntickedRows(nextRows);
+    setUncheckedRows(nextRows);
   }
 
   function setClassification(rows: readonly ImportCandidate[], classification: ExpenseClassification) {
@@ -24,13 +24,13 @@ export function useDebitSelection(candidates: readonly ImportCandidate[]) {
   }
 
   return {
-    tickedRows,
-    isEdited: untickedRows !== initialUntickedRows || classifications.size > 0,
-    isTicked: (row: ImportCandidate) => !untickedRows.has(row),
+    checkedRows,
+    isEdited: uncheckedRows !== initialUncheckedRows || classifications.size > 0,
+    isChecked: (row: ImportCandidate) => !uncheckedRows.has(row),
     getClassification: (row: ImportCandidate): ExpenseClassification => classifications.get(row) ?? row,
     listImportRows: (): ImportRow[] =>
-      tickedRows.map(row => (classifications.has(row) ? { ...row, ...classifications.get(row) } : row)),
-    setTicked,
+      checkedRows.map(row => (classifications.has(row) ? { ...row, ...classifications.get(row) } : row)),
+    setChecked,
     setClassification,
   };
 }

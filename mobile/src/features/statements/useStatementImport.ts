@@ -10,8 +10,8 @@ import { openStatementFile, reviewStatement, type StatementFile, type StatementR
 export interface ImportResult {
   importedIds: string[];
   duplicateCount: number;
-  untickedCount: number;
-  /** Ticked rows that a failed save left out. */
+  uncheckedCount: number;
+  /** Checked rows that a failed save left out. */
   unsavedCount: number;
 }
 
@@ -74,7 +74,7 @@ export function useStatementImport() {
     const result: ImportResult = {
       importedIds: [],
       duplicateCount: review.duplicateCount,
-      untickedCount: review.candidates.length - rows.length,
+      uncheckedCount: review.candidates.length - rows.length,
       unsavedCount: rows.length,
     };
     async function importBatch(startIndex: number, endIndex: number) {
@@ -87,7 +87,7 @@ export function useStatementImport() {
       return true;
     }
     const isComplete = await runInBatches(rows.length, importBatch, createProgressReporter('Importing expenses'));
-    // With nothing saved, the review stays open with the user's ticks and categories.
+    // With nothing saved, the review stays open with the user's selection and categories.
     if (!isComplete && result.importedIds.length === 0) return setProgress(null);
     services.playHaptic(isComplete ? 'success' : 'error');
     showStep({ name: 'result', file, review, result });

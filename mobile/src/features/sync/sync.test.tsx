@@ -33,8 +33,8 @@ function renderDevice({ localStore, remoteStore }: TestDevice, path?: string) {
 
 async function createExpenseConflict() {
   const { server, phone, laptop } = await openTwoDevices({ expenses: [expense] });
-  await phone.save({ expenses: [{ ...expense, amountPence: 1250 }] });
-  await laptop.save({ expenses: [{ ...expense, amountPence: 1500 }] });
+  await phone.saveChanges({ expenses: [{ ...expense, amountPence: 1250 }] });
+  await laptop.saveChanges({ expenses: [{ ...expense, amountPence: 1500 }] });
   await syncInOrder(phone, laptop);
   return { server, laptop };
 }
@@ -68,7 +68,7 @@ describe('the banner', () => {
 
   it('leads to sign-in after a lost session, and keeps the unsynced work', async () => {
     const { server, phone } = await openTwoDevices();
-    await phone.save({ expenses: [expense] });
+    await phone.saveChanges({ expenses: [expense] });
     server.isSessionValid = false;
     await renderDevice(phone);
     await pressButton('Sign in again');
@@ -106,7 +106,7 @@ describe('the first sync', () => {
 describe('Settings > Sync', () => {
   it('shows the last sync and the waiting changes', async () => {
     const { server, phone } = await openTwoDevices();
-    await phone.save({ expenses: [expense] });
+    await phone.saveChanges({ expenses: [expense] });
     server.isReachable = false;
     await renderDevice(phone, SYNC_PATH);
     expect(await screen.findByText('Today at 09:00')).toBeOnTheScreen();

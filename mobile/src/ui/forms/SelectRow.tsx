@@ -9,7 +9,7 @@ import { useIsLargeText } from '../theme';
 import { FieldRow, type FieldLabelProps } from './FieldRow';
 
 /** A form row that shows `valueText` and opens a picker of the caller's. */
-export function PickerRow({
+function PickerRow({
   valueText,
   onPress,
   ...labelProps

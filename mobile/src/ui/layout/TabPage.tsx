@@ -11,7 +11,7 @@ import { Row, Stack } from './Stack';
 interface Props {
   title: string;
   /** A small line above the title. */
-  eyebrow?: string;
+  overline?: string;
   actions?: ReactNode;
   /** False when the content is a `List`, which scrolls itself. */
   scroll?: boolean;
@@ -20,7 +20,7 @@ interface Props {
   children: ReactNode;
 }
 
-export function TabPage({ title, eyebrow, actions, scroll = true, detail, children }: Props) {
+export function TabPage({ title, overline, actions, scroll = true, detail, children }: Props) {
   const styles = useStyles();
   const isWide = useIsWide();
   const gutter = usePageGutter();
@@ -32,9 +32,9 @@ export function TabPage({ title, eyebrow, actions, scroll = true, detail, childr
         <View style={hasDetailPane ? styles.listPane : styles.singlePane}>
           <Row gap="sm" style={[styles.header, { paddingHorizontal: gutter, paddingTop: gutter }]}>
             <Stack fill gap="none">
-              {eyebrow ? (
+              {overline ? (
                 <Text variant="caption" color="textSecondary">
-                  {eyebrow}
+                  {overline}
                 </Text>
               ) : null}
               <Text variant="title" role="heading">

@@ -8,13 +8,17 @@ import { Sheet } from './Sheet';
 export function ConfirmationHost() {
   const confirmation = useStore(useFeedbackStore(), state => state.confirmation);
   if (!confirmation) return null;
-  const { title, message, confirmLabel, cancelLabel = 'Cancel', isDestructive, respond } = confirmation;
+  const { title, message, confirmLabel, cancelLabel = 'Cancel', isDestructive, resolveConfirmation } = confirmation;
   return (
-    <Sheet key={title} title={title} onClose={() => respond(false)}>
+    <Sheet key={title} title={title} onClose={() => resolveConfirmation(false)}>
       <Text color="textSecondary">{message}</Text>
       <Stack gap="sm">
-        <Button label={confirmLabel} variant={isDestructive ? 'danger' : 'primary'} onPress={() => respond(true)} />
-        <Button label={cancelLabel} variant="neutral" onPress={() => respond(false)} />
+        <Button
+          label={confirmLabel}
+          variant={isDestructive ? 'danger' : 'primary'}
+          onPress={() => resolveConfirmation(true)}
+        />
+        <Button label={cancelLabel} variant="neutral" onPress={() => resolveConfirmation(false)} />
       </Stack>
     </Sheet>
   );

@@ -24,7 +24,7 @@ interface Feedback {
 
 export interface FeedbackState extends Feedback {
   toast: Toast | null;
-  confirmation: (Confirmation & { respond: (isConfirmed: boolean) => void }) | null;
+  confirmation: (Confirmation & { resolveConfirmation: (isConfirmed: boolean) => void }) | null;
 }
 
 export function createFeedbackStore(): StoreApi<FeedbackState> {
@@ -34,12 +34,12 @@ export function createFeedbackStore(): StoreApi<FeedbackState> {
     showToast: toast => set({ toast }),
     requestConfirmation: confirmation =>
       new Promise(resolve => {
-        get().confirmation?.respond(false);
-        const respond = (isConfirmed: boolean) => {
+        get().confirmation?.resolveConfirmation(false);
+        const resolveConfirmation = (isConfirmed: boolean) => {
           set({ confirmation: null });
           resolve(isConfirmed);
         };
-        set({ confirmation: { ...confirmation, respond } });
+        set({ confirmation: { ...confirmation, resolveConfirmation } });
       }),
   }));
 }

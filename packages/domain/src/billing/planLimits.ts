@@ -14,7 +14,7 @@ function listCreatedRecords<Item extends { id: string; deleted: boolean }>(
 }
 
 /** Counts every shift dated in `month`, drafts included. */
-export function countShiftsInMonth(shifts: Iterable<Shift>, month: IsoMonth): number {
+function countShiftsInMonth(shifts: Iterable<Shift>, month: IsoMonth): number {
   return [...shifts].filter(shift => getMonth(shift.date) === month).length;
 }
 

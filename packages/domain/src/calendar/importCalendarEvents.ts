@@ -9,7 +9,7 @@ import { createShiftKey, findImportRowProblem, indexExistingShifts, type Calenda
 const SHIFT_ID_NAMESPACE = 'c1f4a9d2-6b3e-4f58-8a17-93d0e5b7c264';
 
 /** The id is a function of the occurrence, so the same import on two devices gives one shift. */
-export function createImportedShiftId(calendarEventId: string): string {
+function createImportedShiftId(calendarEventId: string): string {
   return createUuidV5(calendarEventId, SHIFT_ID_NAMESPACE);
 }
 

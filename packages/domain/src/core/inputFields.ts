@@ -3,9 +3,9 @@ import { formatPence, MAX_PENCE, parsePence } from './money';
 
 // Building blocks of form schemas. Each takes the text as typed and reports problems in the user's words.
 
-function createParsedInput(parse: (text: string) => number | null, message: string) {
+function createParsedInput(parseText: (text: string) => number | null, message: string) {
   return z.string().transform((text, context) => {
-    const value = parse(text);
+    const value = parseText(text);
     if (value !== null) return value;
     context.addIssue({ code: 'custom', message });
     return z.NEVER;

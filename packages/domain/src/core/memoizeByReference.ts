@@ -1,13 +1,13 @@
 /**
- * Caches `compute` per argument identity. Collections are immutable, so an index or a sorted list derived
+ * Caches `computeValue` per argument identity. Collections are immutable, so an index or a sorted list derived
  * from one stays valid until an edit replaces that collection.
  */
 export function memoizeByReference<Argument extends object, Value extends object>(
-  compute: (argument: Argument) => Value,
+  computeValue: (argument: Argument) => Value,
 ): (argument: Argument) => Value {
   const cache = new WeakMap<Argument, Value>();
   return argument => {
-    const value = cache.get(argument) ?? compute(argument);
+    const value = cache.get(argument) ?? computeValue(argument);
     cache.set(argument, value);
     return value;
   };

@@ -44,7 +44,7 @@ function getClockChangeTimestamp(year: number, monthIndex: number): number {
  * Returns the bounds of British Summer Time: 01:00 UTC on the last Sundays of March and October.
  * The rule is applied directly because Hermes's `Intl` time zone support differs between iOS and Android.
  */
-export function getSummerTimeBounds(year: number): { startTimestamp: number; endTimestamp: number } {
+function getSummerTimeBounds(year: number): { startTimestamp: number; endTimestamp: number } {
   return { startTimestamp: getClockChangeTimestamp(year, 2), endTimestamp: getClockChangeTimestamp(year, 9) };
 }
 

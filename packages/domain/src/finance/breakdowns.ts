@@ -11,7 +11,7 @@ export interface BreakdownItem<Key extends string = string> {
   recordCount: number;
 }
 
-function summariseByKey<Item, Key extends string>(
+function summarizeByKey<Item, Key extends string>(
   records: readonly Item[],
   getKey: (record: Item) => Key,
   getAmountPence: (record: Item) => number,
@@ -30,7 +30,7 @@ function summariseByKey<Item, Key extends string>(
 /** Returns Earned per practice id, largest first. */
 export function calculateEarnedByPractice(shifts: AccountData['shifts'], range: DateRange): BreakdownItem[] {
   const nonZeroShifts = listEarningShifts(shifts, range).filter(shift => getShiftTotalPence(shift) > 0);
-  return summariseByKey(nonZeroShifts, shift => shift.practiceId, getShiftTotalPence);
+  return summarizeByKey(nonZeroShifts, shift => shift.practiceId, getShiftTotalPence);
 }
 
 /** Returns Spent per category, largest first. */
@@ -38,7 +38,7 @@ export function calculateSpentByCategory(
   expenses: AccountData['expenses'],
   range: DateRange,
 ): BreakdownItem<ExpenseCategory>[] {
-  return summariseByKey(
+  return summarizeByKey(
     listRecordsInRange(expenses, range),
     expense => expense.category,
     expense => expense.amountPence,

@@ -11,11 +11,7 @@ export const paymentFormSchema = z.object({
   date: dateInput,
 });
 
-export type PaymentFormValues = z.input<typeof paymentFormSchema>;
-
 export const reminderFormSchema = z.object({
   subject: z.string().trim().min(1, 'Enter a subject').max(200, 'Use 200 characters or fewer'),
   body: z.string().trim().min(1, 'Write a message').max(2000, 'Use 2,000 characters or fewer'),
 });
-
-export type ReminderFormValues = z.input<typeof reminderFormSchema>;

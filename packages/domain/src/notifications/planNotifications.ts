@@ -10,7 +10,7 @@ import { formatTimeRange, listShiftsFromDate } from '../shifts';
 /** Android allows 50 pending notifications and iOS 64. Later ones are planned as earlier ones pass. */
 export const MAX_PLANNED_NOTIFICATIONS = 48;
 export const SHIFT_REMINDER_TIME = '19:00';
-export const NOTICE_TIME = '09:00';
+const NOTICE_TIME = '09:00';
 
 export type NotificationTarget = PensionDeadlineTarget | { kind: 'shift'; shiftId: string };
 

@@ -1,3 +1,4 @@
+import { uniq } from 'es-toolkit';
 import type { IsoDate } from '../core/dates';
 import type { Invoice, InvoicePension } from '../records/invoice';
 import { usesLocumForms } from './pensionRates';
@@ -19,7 +20,7 @@ export function getFormA(data: PensionRecords, invoice: Invoice): FormA | null {
   if (!pension || !usesLocumForms(pension.nation)) return null;
 
   const feeLines = lines.filter(line => line.kind === 'work' || line.kind === 'extraFee');
-  const datesWorked = [...new Set(feeLines.map(line => line.date))].sort();
+  const datesWorked = uniq(feeLines.map(line => line.date)).sort();
   const firstDateWorked = datesWorked[0];
   const lastDateWorked = datesWorked.at(-1);
   if (!firstDateWorked || !lastDateWorked) return null;

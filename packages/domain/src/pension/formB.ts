@@ -33,7 +33,7 @@ export interface FormB extends FormBContent {
 }
 
 /** Formats as `12345678LOCJAN27`. */
-export function createPaymentReference(membershipNumber: string, month: IsoMonth): string {
+function createPaymentReference(membershipNumber: string, month: IsoMonth): string {
   return `${membershipNumber}LOC${formatMonth(month, 'month').toUpperCase()}${month.slice(2, 4)}`;
 }
 
@@ -44,7 +44,8 @@ function createOpenContent(profile: Profile, month: IsoMonth, rows: FormBRow[]):
   return {
     month,
     rows: rows.sort(
-      (a, b) => compareStrings(a.paidDate, b.paidDate) || compareStrings(a.invoiceNumber, b.invoiceNumber),
+      (left, right) =>
+        compareStrings(left.paidDate, right.paidDate) || compareStrings(left.invoiceNumber, right.invoiceNumber),
     ),
     employeeRatePercent: profile.pensionTierPercent,
     employeeContributionPence: payPence < 0 ? 0 - contributionPence : contributionPence,
@@ -72,7 +73,7 @@ export const listFormBs = memoizeByPensionRecords((data): readonly FormB[] => {
   const payPenceByPensionYear = new Map<number, number>();
 
   return [...data.pensionSubmissions.values(), ...openContents]
-    .sort((a, b) => compareStrings(a.month, b.month))
+    .sort((left, right) => compareStrings(left.month, right.month))
     .map(content => {
       const pensionYear = getPensionYear(content.month);
       const pensionablePayPence = sumBy(content.rows, row => row.pensionablePayPence);
@@ -128,4 +129,9 @@ export function listLateRows(formB: FormB, today: IsoDate): FormBRow[] {
   if (formB.status !== 'open') return [];
   const oldestPensionableDate = getOldestPensionableDate(today);
   return formB.rows.filter(row => row.pensionablePayPence > 0 && row.firstDateWorked < oldestPensionableDate);
+}
+
+/** The locum's own share: the tiered contribution and any additional contributions. */
+export function getEmployeeSharePence(totals: FormBTotals): number {
+  return totals.employeeContributionPence + totals.additionalContributionsPence;
 }

@@ -22,7 +22,9 @@ export function getCurrentInvoiceId(data: PensionRecords, invoiceId: string): st
 /** Returns the rows of submitted forms, oldest first, keyed by the id of the invoice that now bills their work. */
 export const indexSubmittedRows = memoizeByPensionRecords((data): ReadonlyMap<string, MonthlyRow[]> => {
   const index = new Map<string, MonthlyRow[]>();
-  const submissions = [...data.pensionSubmissions.values()].sort((a, b) => compareStrings(a.month, b.month));
+  const submissions = [...data.pensionSubmissions.values()].sort((left, right) =>
+    compareStrings(left.month, right.month),
+  );
   for (const { month, rows } of submissions) {
     for (const row of rows) {
       const invoiceId = getCurrentInvoiceId(data, row.invoiceId);

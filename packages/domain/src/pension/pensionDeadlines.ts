@@ -66,7 +66,7 @@ function listEarlySubmissionDeadlines(formB: FormB, today: IsoDate): PensionDead
   const oldestPensionableDate = getOldestPensionableDate(today);
   const [oldestRow] = formB.rows
     .filter(row => row.pensionablePayPence > 0 && row.lastDateWorked >= oldestPensionableDate)
-    .sort((a, b) => compareStrings(a.firstDateWorked, b.firstDateWorked));
+    .sort((left, right) => compareStrings(left.firstDateWorked, right.firstDateWorked));
   if (!oldestRow || getTenWeekDeadline(oldestRow.firstDateWorked) >= formB.dueDate) return [];
   return [
     createTenWeekDeadline(oldestRow.firstDateWorked, today, {
@@ -122,5 +122,5 @@ export function listPensionDeadlines(data: AccountData, today: IsoDate): Pension
     ...openFormBs.flatMap(formB => listEarlySubmissionDeadlines(formB, today)),
     ...listUnpaidInvoiceDeadlines(data, today),
     ...(usesLocumForms(data.profile.nation) ? listUninvoicedWorkDeadlines(data, today) : []),
-  ].sort((a, b) => compareStrings(a.date, b.date));
+  ].sort((left, right) => compareStrings(left.date, right.date));
 }

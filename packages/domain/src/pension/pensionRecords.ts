@@ -17,10 +17,10 @@ const combineRecords = memoizeByReference((invoices: PensionRecords['invoices'])
   ),
 );
 
-/** Caches `compute` until one of the `PensionRecords` changes, so that editing a shift or an expense reuses it. */
+/** Caches `computeValue` until one of the `PensionRecords` changes, so that editing a shift or an expense reuses it. */
 export function memoizeByPensionRecords<Value extends object>(
-  compute: (data: PensionRecords) => Value,
+  computeValue: (data: PensionRecords) => Value,
 ): (data: PensionRecords) => Value {
-  const getValue = memoizeByReference(compute);
+  const getValue = memoizeByReference(computeValue);
   return data => getValue(combineRecords(data.invoices)(data.pensionSubmissions)(data.practices)(data.profile));
 }

@@ -38,7 +38,7 @@ export const invoicePensionSchema = z.strictObject({
 });
 
 /** Everything that the PDF prints apart from the number, dates and totals. Immutable once saved. */
-export const invoiceSnapshotSchema = z.strictObject({
+const invoiceSnapshotSchema = z.strictObject({
   issuer: z.strictObject({ name: nameField, regNumber: referenceField, address: addressField, email: emailField }),
   practice: z.strictObject({ name: nameField, address: addressField, purchaseOrderReference: referenceField }),
   bank: z.strictObject({ payee: nameField, sortCode: referenceField, accountNumber: referenceField }),
@@ -83,6 +83,5 @@ export const invoiceSchema = z.strictObject({
 export type Invoice = z.infer<typeof invoiceSchema>;
 export type InvoiceLine = z.infer<typeof invoiceLineSchema>;
 export type InvoicePension = z.infer<typeof invoicePensionSchema>;
-export type InvoiceSnapshot = z.infer<typeof invoiceSnapshotSchema>;
 export type InvoiceStatus = Invoice['status'];
 export type Payment = z.infer<typeof paymentSchema>;

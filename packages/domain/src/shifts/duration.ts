@@ -35,7 +35,7 @@ export function hasPositiveLength(time: WorkedTime): boolean {
   return getRotaMinutes(time) > 0 && getWorkedMinutes(time) > 0;
 }
 
-export function getEndDate(range: DatedTimeRange): IsoDate {
+function getEndDate(range: DatedTimeRange): IsoDate {
   return isOvernight(range) ? addDays(range.date, 1) : range.date;
 }
 

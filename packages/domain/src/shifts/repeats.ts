@@ -1,7 +1,7 @@
 import { range, uniq } from 'es-toolkit';
 import { addDays, countDaysBetween, type IsoDate } from '../core/dates';
 
-export const MAX_REPEAT_COUNT = 104;
+const MAX_REPEAT_COUNT = 104;
 
 export type ShiftRepeat =
   { kind: 'never' } | { kind: 'weekly' | 'fortnightly'; untilDate: IsoDate } | { kind: 'dates'; dates: IsoDate[] };

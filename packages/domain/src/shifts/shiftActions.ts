@@ -13,11 +13,11 @@ export function isShiftReadOnly(shift: Shift): boolean {
 function changeEditableShift<Value>(
   data: AccountData,
   shiftId: string,
-  change: (shift: Shift) => ActionResult<Value>,
+  changeShift: (shift: Shift) => ActionResult<Value>,
 ): ActionResult<Value> {
   const shift = data.shifts.get(shiftId);
   if (!shift) return rejectAction(SHIFT_MISSING_MESSAGE);
-  return isShiftReadOnly(shift) ? rejectAction(SHIFT_READ_ONLY_MESSAGE) : change(shift);
+  return isShiftReadOnly(shift) ? rejectAction(SHIFT_READ_ONLY_MESSAGE) : changeShift(shift);
 }
 
 /** The value is the shift as it was, for `undoDeleteShift`. */

@@ -14,7 +14,7 @@ export interface ShiftWarning {
 }
 
 /** Returns the uncancelled shifts, other than `shiftId`, that share any time with `range`. */
-export function listOverlappingShifts(shifts: AccountData['shifts'], range: DatedTimeRange, shiftId?: string): Shift[] {
+function listOverlappingShifts(shifts: AccountData['shifts'], range: DatedTimeRange, shiftId?: string): Shift[] {
   const bounds = getShiftTimestamps(range);
   return [addDays(range.date, -1), range.date, addDays(range.date, 1)]
     .flatMap(date => listShiftsOnDate(shifts, date))

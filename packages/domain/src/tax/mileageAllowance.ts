@@ -24,7 +24,7 @@ export function listTaxMileageShifts(data: AccountData, taxYear: number, today: 
   return listRecordsInRange(data.shifts, getTaxYearRange(taxYear))
     .filter(shift => shift.claimTaxMileage && shift.roundTripMiles > 0)
     .filter(shift => shift.status !== 'draft' && !shift.cancelled && shift.date <= today)
-    .sort((a, b) => compareStrings(a.date, b.date) || compareStrings(a.start, b.start));
+    .sort((left, right) => compareStrings(left.date, right.date) || compareStrings(left.start, right.start));
 }
 
 export function sumShiftMiles(shifts: readonly Shift[]): number {

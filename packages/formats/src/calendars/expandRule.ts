@@ -76,11 +76,11 @@ export function expandRule(
   const endMs = Math.min(window.endMs, until ? until.wallMs + DAY_MS : Infinity);
   if (endMs < window.startMs || endMs < entry.start.wallMs) return [];
 
-  const createRunawayError = () =>
+  const createStepLimitError = () =>
     new CalendarFileError(
       `The event “${entry.title}” repeats too often to import. Remove it and export the calendar again.`,
     );
-  if (rule.interval > MAX_INTERVAL) throw createRunawayError();
+  if (rule.interval > MAX_INTERVAL) throw createStepLimitError();
   const stepLimit = Math.min(MAX_STEPS_PER_FILE, fileCounter.stepCount + MAX_STEPS_PER_RULE);
 
   const boundedRule = rule.clone();
@@ -88,7 +88,7 @@ export function expandRule(
   const firstStart = convertToIcalTime(skipEarlierIntervals(rule, entry.start.wallMs, window));
   const iterator = new BoundedIterator(boundedRule, firstStart, () => {
     fileCounter.stepCount += 1;
-    if (fileCounter.stepCount > stepLimit) throw createRunawayError();
+    if (fileCounter.stepCount > stepLimit) throw createStepLimitError();
   });
 
   const starts: CalendarTime[] = [];

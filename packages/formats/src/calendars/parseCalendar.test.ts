@@ -224,7 +224,7 @@ describe('refusals', () => {
     'FREQ=MINUTELY;COUNT=999999999',
     'FREQ=SECONDLY;BYMONTH=2',
     'FREQ=DAILY;INTERVAL=999999999',
-  ])('refuses the runaway rule %s', rule => {
+  ])('refuses the rule %s, which exceeds the expansion limits', rule => {
     expect(() => listDates(createEvent(...MORNING, `RRULE:${rule}`))).toThrow('“Surgery” repeats too often');
   });
 

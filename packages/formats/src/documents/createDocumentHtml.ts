@@ -4,6 +4,8 @@ import type { PrintDocument } from './documentTypes';
 import { createBlockSection, createTextRow, createTitleSection, type Section } from './sections';
 import { PAGE_MARGIN_POINTS, renderTable, type Row } from './tableRows';
 
+export const PDF_MIME_TYPE = 'application/pdf';
+
 /** Of the 762 points between the margins, the rest holds the page number and absorbs iOS's larger print scale. */
 const PAGE_CAPACITY = 685;
 const PAGE_NUMBER_SPACING = 8;

@@ -1,3 +1,5 @@
+import { uniq } from 'es-toolkit';
+
 /** For each role, the patterns of normalised column names, best first. */
 const HEADER_PATTERNS = {
   date: [
@@ -36,7 +38,7 @@ const HEADER_PATTERNS = {
 export type HeaderRole = keyof typeof HEADER_PATTERNS;
 
 /** Reduces `postedDate`, `Posted_Date` and `Amount (GBP)` to `posted date` and `amount`. */
-export function normaliseHeaderName(name: string): string {
+export function normalizeHeaderName(name: string): string {
   return name
     .replace(/([a-z])([A-Z])/g, '$1 $2')
     .toLowerCase()
@@ -47,11 +49,11 @@ export function normaliseHeaderName(name: string): string {
 
 /** Returns the columns whose names fit `role`, best first. */
 export function listColumnsByRole(header: readonly string[] | null, role: HeaderRole): number[] {
-  const names = header?.map(normaliseHeaderName) ?? [];
+  const names = header?.map(normalizeHeaderName) ?? [];
   const columns = HEADER_PATTERNS[role].flatMap(pattern =>
     names.flatMap((name, column) => (pattern.test(name) ? column : [])),
   );
-  return [...new Set(columns)];
+  return uniq(columns);
 }
 
 /** True for a row without numbers that names a date column and a column of money. */

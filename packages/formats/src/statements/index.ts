@@ -1,6 +1,6 @@
 export { inferColumnMapping } from './inferColumnMapping';
 export { assertStatementSize } from './limits';
-export { listDateReadings, reverseDirections, settleQuestion } from './mappingAnswers';
+export { listDateReadings, markQuestionAnswered, reverseDirections } from './mappingAnswers';
 export { findUnreadableCause, parseStatement } from './parseStatement';
 export { readStatementTable } from './readStatementTable';
 export { createRowReader, listOutsideRows } from './rowReader';

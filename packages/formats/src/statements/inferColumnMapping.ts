@@ -1,4 +1,4 @@
-import { difference, maxBy, range, sumBy } from 'es-toolkit';
+import { difference, maxBy, range, sumBy, uniq } from 'es-toolkit';
 import { hasForeignCurrency, parseAmountCell } from './amountCells';
 import { isDateInAnyOrder } from './dateCells';
 import { listColumnsByRole, type HeaderRole } from './headerNames';
@@ -10,7 +10,7 @@ import { createSample, isMostly, listFilledCells, type TableSample } from './tab
 import type { ColumnMapping, StatementTable } from './types';
 
 /** Returns the column with the most text among its distinct values, which a repeated type or holder's name lacks. */
-function findRichestTextColumn(sample: TableSample): number | null {
+function findMostVariedTextColumn(sample: TableSample): number | null {
   const listWords = (column: number) =>
     listFilledCells(sample, column).filter(
       cell => /[a-z]{2}/i.test(cell) && !isDateInAnyOrder(cell) && !parseAmountCell(cell),
@@ -19,14 +19,14 @@ function findRichestTextColumn(sample: TableSample): number | null {
     column => listWords(column).length > 0,
   );
   const countLetters = (cell: string) => cell.replace(/\S*\d\S*|\s/g, '').length;
-  return maxBy(textColumns, column => sumBy([...new Set(listWords(column))], countLetters)) ?? null;
+  return maxBy(textColumns, column => sumBy(uniq(listWords(column)), countLetters)) ?? null;
 }
 
 /** Names decide wherever they can: the import hash needs every export of one account to give the same description. */
 function inferTextColumns(sample: TableSample) {
   const listColumns = (role: HeaderRole) => listColumnsByRole(sample.header, role);
   const [namedColumn, secondNamedColumn] = [...listColumns('counterparty'), ...listColumns('description')];
-  const descriptionColumn = namedColumn ?? findRichestTextColumn(sample) ?? listColumns('type')[0] ?? null;
+  const descriptionColumn = namedColumn ?? findMostVariedTextColumn(sample) ?? listColumns('type')[0] ?? null;
   const referenceColumn = listColumns('reference').find(column => column !== descriptionColumn) ?? secondNamedColumn;
   return { descriptionColumn, payerColumn: listColumns('payer')[0] ?? null, referenceColumn: referenceColumn ?? null };
 }

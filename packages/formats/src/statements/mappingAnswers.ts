@@ -6,7 +6,7 @@ import type { ColumnMapping, DateOrder, MappingQuestion, StatementTable } from '
 
 const DATE_ORDERS: readonly DateOrder[] = ['dayFirst', 'monthFirst', 'yearFirst'];
 
-export function settleQuestion(mapping: ColumnMapping, question: MappingQuestion): ColumnMapping {
+export function markQuestionAnswered(mapping: ColumnMapping, question: MappingQuestion): ColumnMapping {
   return { ...mapping, questions: mapping.questions.filter(openQuestion => openQuestion !== question) };
 }
 

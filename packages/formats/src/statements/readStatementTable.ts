@@ -1,7 +1,7 @@
 import { countBy, isEqual, maxBy } from 'es-toolkit';
 import { parseAmountCell } from './amountCells';
 import { isEvidentDate } from './dateCells';
-import { isHeaderRow, normaliseHeaderName } from './headerNames';
+import { isHeaderRow, normalizeHeaderName } from './headerNames';
 import { assertRowCount, MAX_PREAMBLE_ROW_COUNT } from './limits';
 import { readCsvRows } from './readCsvRows';
 import { StatementError } from './StatementError';
@@ -50,7 +50,7 @@ function findHeaderIndex(rows: readonly StatementRow[]): number {
 }
 
 function isDifferentHeader(cells: string[], header: string[] | null): boolean {
-  const listNames = (row: string[]) => row.slice(0, getFilledLength(row)).map(normaliseHeaderName);
+  const listNames = (row: string[]) => row.slice(0, getFilledLength(row)).map(normalizeHeaderName);
   return header !== null && isHeaderRow(cells) && !isEqual(listNames(cells), listNames(header));
 }
 

@@ -1,4 +1,4 @@
-import { normaliseHeaderName } from './headerNames';
+import { normalizeHeaderName } from './headerNames';
 import { inferDateOrder } from './inferDates';
 import type { ColumnMapping, StatementTable } from './types';
 
@@ -8,7 +8,7 @@ import type { ColumnMapping, StatementTable } from './types';
  */
 export function getLayoutKey(table: StatementTable, inferredMapping: ColumnMapping): string {
   const { dateColumn, amountColumn, spendingSign } = inferredMapping;
-  const columns = table.header?.slice(0, table.columnCount).map(normaliseHeaderName);
+  const columns = table.header?.slice(0, table.columnCount).map(normalizeHeaderName);
   return [...(columns ?? [table.columnCount, dateColumn, amountColumn]), spendingSign].join('|');
 }
 

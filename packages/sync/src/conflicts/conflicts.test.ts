@@ -16,7 +16,7 @@ const expense = createTestExpense();
 
 async function createExpenseConflict() {
   const { phone, laptop } = await openTwoDevices({ expenses: [expense] });
-  await phone.save({ expenses: [{ ...expense, description: 'Edited' }] });
+  await phone.saveChanges({ expenses: [{ ...expense, description: 'Edited' }] });
   await laptop.perform(deleteExpenses, { expenseIds: [expense.id] });
   await syncInOrder(phone, laptop);
   return { phone, laptop, conflict: laptop.getConflicts()[0] };
@@ -52,7 +52,7 @@ describe('restoreConflict', () => {
     const shift = createTestShift();
     const { phone, laptop } = await openTwoDevices({ shifts: [shift] });
     await phone.perform(createInvoice, { shiftIds: [shift.id] });
-    await laptop.save({ shifts: [{ ...shift, notes: 'Edited' }] });
+    await laptop.saveChanges({ shifts: [{ ...shift, notes: 'Edited' }] });
     await syncInOrder(phone, laptop);
     expect(canRestoreConflict(laptop.getData(), laptop.getConflicts()[0], TEST_TODAY)).toBe(false);
   });

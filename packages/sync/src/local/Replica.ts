@@ -22,12 +22,12 @@ export class Replica {
 
   async open(): Promise<void> {
     // A failed catch-up is repeated by the next transaction.
-    this.store.sharing?.setExternalWriteListener(() => void this.transact(() => null).catch(() => undefined));
+    this.store.sharing?.setExternalWriteListener(() => void this.runTransaction(() => null).catch(() => undefined));
     await this.runExclusive(() => this.load());
   }
 
   /** Stores the write that `createWrite` derives from the latest tables, with no other write in between. */
-  transact(createWrite: (tables: Tables) => LocalWrite | null): Promise<void> {
+  runTransaction(createWrite: (tables: Tables) => LocalWrite | null): Promise<void> {
     return this.runExclusive(async () => {
       await this.runStoreCall(() => this.readExternalWrites());
       const write = createWrite(this.tables);
@@ -42,10 +42,10 @@ export class Replica {
     await this.runExclusive(() => this.store.close(options));
   }
 
-  private async runStoreCall(call: () => Promise<void>): Promise<void> {
+  private async runStoreCall(callStore: () => Promise<void>): Promise<void> {
     if (this.isClosed) throw new LocalWriteError('The local store is closed');
     try {
-      await call();
+      await callStore();
     } catch (cause) {
       throw new LocalWriteError('The local store rejected a call', { cause });
     }

@@ -16,9 +16,9 @@ function createAccountData(rows: LocalRows): AccountData | null {
 
 /** Leaves out records that only gained a revision, so that an acknowledgement invalidates no derived list. */
 function applyRows(data: AccountData, rows: LocalRows): AccountData {
-  function listChanged<Item extends SyncedRecord>(records: Item[] = [], find: (id: string) => Item | undefined) {
+  function listChanged<Item extends SyncedRecord>(records: Item[] = [], findRecord: (id: string) => Item | undefined) {
     return records.filter(record => {
-      const previous = find(record.id);
+      const previous = findRecord(record.id);
       return previous ? !isSameVersion(previous, record) : !record.deleted;
     });
   }

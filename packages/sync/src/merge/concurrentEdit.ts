@@ -25,14 +25,14 @@ export function findConcurrentEdit<Kind extends RecordKind>(
   return { local, remote, base: entry.base, sentVersions: entry.sentVersions };
 }
 
-function normaliseEnteredValues(record: SyncedRecord): SyncedRecord {
+function normalizeEnteredValues(record: SyncedRecord): SyncedRecord {
   if (!('invoiceId' in record)) return record;
   return { ...record, invoiceId: null, status: record.status === 'draft' ? 'draft' : 'logged' };
 }
 
 /** True when the two differ in nothing that the user entered. A shift's invoice and status follow from invoices. */
 export function hasSameEnteredValues(left: SyncedRecord, right: SyncedRecord): boolean {
-  return (left.deleted && right.deleted) || hasSameContent(normaliseEnteredValues(left), normaliseEnteredValues(right));
+  return (left.deleted && right.deleted) || hasSameContent(normalizeEnteredValues(left), normalizeEnteredValues(right));
 }
 
 /** False when `version`, one side of `edit`, is a shift that only followed an invoice since the base. */

@@ -19,8 +19,8 @@ describe('rule 1: the latest edit wins', () => {
     'keeps the later edit and records the other when the %s syncs first',
     async firstName => {
       const { phone, laptop } = await openTwoDevices({ expenses: [expense] });
-      await phone.save({ expenses: [{ ...expense, description: 'Earlier' }] });
-      await laptop.save({ expenses: [{ ...expense, description: 'Later' }] });
+      await phone.saveChanges({ expenses: [{ ...expense, description: 'Earlier' }] });
+      await laptop.saveChanges({ expenses: [{ ...expense, description: 'Later' }] });
       const [first, second] = firstName === 'phone' ? [phone, laptop] : [laptop, phone];
       await syncInOrder(first, second, first);
 
@@ -31,9 +31,9 @@ describe('rule 1: the latest edit wins', () => {
 
   it('stamps an edit from a slow clock later than the version that it replaces', async () => {
     const { phone, laptop } = await openTwoDevices({ expenses: [expense] });
-    await laptop.save({ expenses: [{ ...expense, description: 'First' }] });
+    await laptop.saveChanges({ expenses: [{ ...expense, description: 'First' }] });
     await syncInOrder(laptop, phone);
-    await phone.save({ expenses: [{ ...expense, description: 'Second' }] });
+    await phone.saveChanges({ expenses: [{ ...expense, description: 'Second' }] });
     expect(phone.getData().expenses.get(expense.id)?.updatedAt).toBe(
       laptop.getData().expenses.get(expense.id)!.updatedAt + 1,
     );
@@ -48,8 +48,8 @@ describe('rule 1: the latest edit wins', () => {
 
   it('does not count saving an unchanged record as an edit', async () => {
     const { phone, laptop } = await openTwoDevices({ expenses: [expense] });
-    await phone.save({ expenses: [{ ...expense, description: 'Edited' }] });
-    await laptop.save({ expenses: [expense] });
+    await phone.saveChanges({ expenses: [{ ...expense, description: 'Edited' }] });
+    await laptop.saveChanges({ expenses: [expense] });
     await syncInOrder(phone, laptop);
     expect(laptop.getData().expenses.get(expense.id)?.description).toBe('Edited');
   });
@@ -126,7 +126,7 @@ describe('rule 2: imports', () => {
 describe('rule 8: a practice deleted on one device and used on another', () => {
   it.each(['deletion', 'shift'])('comes back archived when the %s syncs first', async firstChange => {
     const { server, phone, laptop } = await openTwoDevices();
-    await phone.save({ shifts: [createTestShift()] });
+    await phone.saveChanges({ shifts: [createTestShift()] });
     await laptop.perform(deletePractice, { practiceId: TEST_PRACTICE_ID });
     const [first, second] = firstChange === 'shift' ? [phone, laptop] : [laptop, phone];
     await syncInOrder(first, second);
@@ -139,7 +139,7 @@ describe('a server restored from a backup', () => {
   it('gets back a record that was created after the backup', async () => {
     const { server, phone } = await openTwoDevices();
     const restoreBackup = server.createBackup();
-    await phone.save({ expenses: [expense] });
+    await phone.saveChanges({ expenses: [expense] });
     await phone.sync();
     restoreBackup();
     await phone.sync();
@@ -149,7 +149,7 @@ describe('a server restored from a backup', () => {
   it('gets back an edit that was made after the backup', async () => {
     const { server, phone, laptop } = await openTwoDevices({ expenses: [expense] });
     const restoreBackup = server.createBackup();
-    await phone.save({ expenses: [{ ...expense, description: 'Edited' }] });
+    await phone.saveChanges({ expenses: [{ ...expense, description: 'Edited' }] });
     await phone.sync();
     restoreBackup();
     await syncInOrder(phone, laptop);

@@ -82,7 +82,7 @@ describe('rule 3: one invoice changed on two devices', () => {
 });
 
 describe('rule 4: one shift invoiced on two devices', () => {
-  async function invoiceTwice() {
+  async function createDuplicateInvoices() {
     const { phone, laptop } = await openDevicesWithShifts();
     const firstInvoice = await phone.perform(createInvoice, { shiftIds: ['first'] });
     const { id: invoiceId } = await laptop.perform(createInvoice, { shiftIds: ['first', 'second'] });
@@ -92,18 +92,18 @@ describe('rule 4: one shift invoiced on two devices', () => {
   }
 
   it('voids the invoice that syncs second', async () => {
-    const { laptop, firstInvoice, secondInvoice } = await invoiceTwice();
+    const { laptop, firstInvoice, secondInvoice } = await createDuplicateInvoices();
     expect(secondInvoice.status).toBe('void');
     expect(laptop.getData().shifts.get('first')?.invoiceId).toBe(firstInvoice.id);
   });
 
   it('frees its remaining shifts for a reissue', async () => {
-    const { laptop, secondInvoice } = await invoiceTwice();
+    const { laptop, secondInvoice } = await createDuplicateInvoices();
     expect(canReissueInvoice(laptop.getData().shifts, secondInvoice)).toBe(true);
   });
 
   it('records the number on the copy that the practice holds', async () => {
-    const { laptop } = await invoiceTwice();
+    const { laptop } = await createDuplicateInvoices();
     expect(laptop.getConflicts()).toContainEqual(
       expect.objectContaining({ reason: 'invoiceVoided', previousNumber: 'INV-0042', wasDelivered: true }),
     );
@@ -170,7 +170,7 @@ describe('rule 7: invoices decide their shifts', () => {
   it.each(['invoice', 'edit'])('keeps the invoiced values when the %s syncs first', async firstChange => {
     const { server, phone, laptop } = await openDevicesWithShifts();
     await phone.perform(createInvoice, { shiftIds: ['first'] });
-    await laptop.save({ shifts: [{ ...firstShift, payPence: 99_900 }] });
+    await laptop.saveChanges({ shifts: [{ ...firstShift, payPence: 99_900 }] });
     const [first, second] = firstChange === 'invoice' ? [phone, laptop] : [laptop, phone];
     await syncInOrder(first, second);
     expect(server.listRecords('shifts')[0]).toMatchObject({ payPence: 40_000, status: 'invoiced' });
@@ -188,7 +188,7 @@ describe('rule 7: invoices decide their shifts', () => {
   it('keeps an earlier edit of a shift that only an invoice voided by the merge had touched', async () => {
     const { phone, laptop } = await openDevicesWithShifts();
     await phone.perform(createInvoice, { shiftIds: ['first'] });
-    await phone.save({ shifts: [{ ...secondShift, notes: 'Edited' }] });
+    await phone.saveChanges({ shifts: [{ ...secondShift, notes: 'Edited' }] });
     await laptop.perform(createInvoice, { shiftIds: ['first', 'second'] });
     await syncInOrder(phone, laptop);
     expect(laptop.getData().shifts.get('second')).toMatchObject({ notes: 'Edited', status: 'logged' });

@@ -23,13 +23,13 @@ import { openTwoDevices, syncInOrder, type TestDevice } from '../testing';
 
 const expense = createTestExpense();
 
-/** Runs `intercept` in place of the device's next push. It receives the function that makes the real call. */
+/** Runs `handlePush` in place of the device's next push. It receives the function that makes the real call. */
 function interceptNextPush(
   device: TestDevice,
-  intercept: (send: () => ReturnType<RemoteStore['push']>) => ReturnType<RemoteStore['push']>,
+  handlePush: (send: () => ReturnType<RemoteStore['push']>) => ReturnType<RemoteStore['push']>,
 ) {
   const { push } = device.remoteStore;
-  jest.spyOn(device.remoteStore, 'push').mockImplementationOnce((...args) => intercept(() => push(...args)));
+  jest.spyOn(device.remoteStore, 'push').mockImplementationOnce((...args) => handlePush(() => push(...args)));
 }
 
 async function syncLosingResponse(device: TestDevice) {
@@ -55,7 +55,7 @@ describe('a push', () => {
   it('holds at most 400 records of a large import', async () => {
     const { phone } = await openTwoDevices();
     const push = jest.spyOn(phone.remoteStore, 'push');
-    await phone.save({ expenses: range(1000).map(() => createTestExpense()) });
+    await phone.saveChanges({ expenses: range(1000).map(() => createTestExpense()) });
     await phone.sync();
     expect(push.mock.calls.map(([, records]) => records.length)).toEqual([400, 400, 200]);
   });
@@ -64,7 +64,7 @@ describe('a push', () => {
     const { phone } = await openTwoDevices();
     const push = jest.spyOn(phone.remoteStore, 'push');
     const shifts = range(500).map(() => createTestShift());
-    await phone.save({ shifts });
+    await phone.saveChanges({ shifts });
     for (const part of [shifts.slice(0, 250), shifts.slice(250)])
       await phone.perform(createInvoice, { shiftIds: part.map(({ id }) => id) });
     await phone.sync();
@@ -73,9 +73,9 @@ describe('a push', () => {
 
   it('leaves a record queued if it was edited in flight', async () => {
     const { server, phone } = await openTwoDevices();
-    await phone.save({ expenses: [expense] });
+    await phone.saveChanges({ expenses: [expense] });
     interceptNextPush(phone, async send => {
-      await phone.save({ expenses: [{ ...expense, description: 'Edited in flight' }] });
+      await phone.saveChanges({ expenses: [{ ...expense, description: 'Edited in flight' }] });
       return send();
     });
     await phone.sync();
@@ -84,8 +84,8 @@ describe('a push', () => {
 
   it('is retried, not flagged, when it loses a race', async () => {
     const { server, phone, laptop } = await openTwoDevices();
-    await phone.save({ expenses: [expense] });
-    await laptop.save({ expenses: [createTestExpense()] });
+    await phone.saveChanges({ expenses: [expense] });
+    await laptop.saveChanges({ expenses: [createTestExpense()] });
     interceptNextPush(phone, async send => {
       await laptop.sync();
       return send();
@@ -98,9 +98,9 @@ describe('a push', () => {
 describe('after a lost response', () => {
   it('an edit on top of the pushed version is no conflict', async () => {
     const { server, phone } = await openTwoDevices();
-    await phone.save({ expenses: [expense] });
+    await phone.saveChanges({ expenses: [expense] });
     await syncLosingResponse(phone);
-    await phone.save({ expenses: [{ ...expense, description: 'Edited' }] });
+    await phone.saveChanges({ expenses: [{ ...expense, description: 'Edited' }] });
     await phone.sync();
     expect(server.listRecords('expenses')).toMatchObject([{ description: 'Edited' }]);
     expect(phone.getConflicts()).toEqual([]);
@@ -135,7 +135,7 @@ describe('a refused write', () => {
     const { server, phone } = await openTwoDevices({ shifts: [shift] });
     server.isRefused = ({ kind }) => kind === 'invoices';
     const invoice = await phone.perform(createInvoice, { shiftIds: [shift.id] });
-    await phone.save({ expenses: [expense] });
+    await phone.saveChanges({ expenses: [expense] });
     await phone.sync();
     expect(phone.engine.getSnapshot().flaggedIds).toEqual(new Set([invoice.id, shift.id]));
     expect(server.listRecords('expenses')).toHaveLength(1);
@@ -144,8 +144,8 @@ describe('a refused write', () => {
   it('holds back the shifts of a new practice', async () => {
     const { server, phone } = await openTwoDevices();
     server.isRefused = ({ kind }) => kind === 'practices';
-    await phone.save({ practices: [createTestPractice({ id: 'new' })] });
-    await phone.save({ shifts: [createTestShift({ practiceId: 'new' })] });
+    await phone.saveChanges({ practices: [createTestPractice({ id: 'new' })] });
+    await phone.saveChanges({ shifts: [createTestShift({ practiceId: 'new' })] });
     await phone.sync();
     expect(server.listRecords('shifts')).toEqual([]);
     expect(phone.engine.getSnapshot().flaggedIds.size).toBe(2);
@@ -177,7 +177,7 @@ describe('a refused write', () => {
   async function createRefusedExpense() {
     const { server, phone } = await openTwoDevices();
     server.isRefused = () => true;
-    await phone.save({ expenses: [expense] });
+    await phone.saveChanges({ expenses: [expense] });
     await phone.sync();
     return { server, phone };
   }
@@ -197,7 +197,7 @@ describe('a refused write', () => {
 
   it('is not assumed when the session has ended', async () => {
     const { server, phone } = await openTwoDevices();
-    await phone.save({ expenses: [expense] });
+    await phone.saveChanges({ expenses: [expense] });
     interceptNextPush(phone, send => {
       server.isSessionValid = false;
       return send();

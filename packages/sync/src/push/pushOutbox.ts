@@ -24,7 +24,7 @@ async function pushEntries(
   entries: readonly OutboxEntry[],
 ): Promise<PushOutcome | 'refused'> {
   let records: KindedRecord[] = [];
-  await replica.transact(tables => {
+  await replica.runTransaction(tables => {
     if (getMetadata(tables).lastActionId !== actionId) return null;
     const currentEntries = entries.flatMap(({ id }) => tables.outbox.get(id) ?? []);
     records = currentEntries.map(entry => getPendingRecord(tables, entry));
@@ -35,18 +35,18 @@ async function pushEntries(
 
   if ((await server.push(cursor, records)) === 'stored') {
     const nextCursor = { ...cursor, revision: cursor.revision + 1 };
-    await replica.transact(tables => createAcknowledgementWrite(tables, records, nextCursor));
+    await replica.runTransaction(tables => createAcknowledgementWrite(tables, records, nextCursor));
     return 'done';
   }
   // The loser of two simultaneous pushes gets the same error as a refused write. Only the head tells them apart.
   if (!isSameCursor(await server.readCursor(), cursor)) return 'outdated';
-  await replica.transact(tables => createRejectionWrite(tables, records));
+  await replica.runTransaction(tables => createRejectionWrite(tables, records));
   return 'refused';
 }
 
 async function flagEntries({ replica, actionId }: PushContext, entries: readonly OutboxEntry[]): Promise<PushOutcome> {
   let outcome: PushOutcome = 'outdated';
-  await replica.transact(tables => {
+  await replica.runTransaction(tables => {
     // An edit made meanwhile may have removed the cause of the refusal.
     if (getMetadata(tables).lastActionId !== actionId) return null;
     outcome = 'done';

@@ -29,7 +29,7 @@ export class MemoryServer {
     const collectionRecords = COLLECTION_NAMES.flatMap(kind =>
       [...data[kind].values()].map(record => attachKind(kind, record)),
     );
-    this.store([attachKind('profile', data.profile), attachKind('prefs', data.prefs), ...collectionRecords]);
+    this.storeRecords([attachKind('profile', data.profile), attachKind('prefs', data.prefs), ...collectionRecords]);
   }
 
   /** Tombstones are included. */
@@ -40,7 +40,7 @@ export class MemoryServer {
   /** Stores `records` at a new revision without any check, as the Admin SDK does. */
   writeAsAdmin(records: readonly KindedRecord[]): void {
     this.head = { ...this.head, revision: this.head.revision + 1 };
-    this.store(records);
+    this.storeRecords(records);
   }
 
   setEntitlement(entitlement: Entitlement): void {
@@ -63,14 +63,14 @@ export class MemoryServer {
   }
 
   createRemoteStore(): RemoteStore {
-    const respond = async <Value>(handle: () => Value) => {
+    const createResponse = async <Value>(handleRequest: () => Value) => {
       if (!this.isReachable) throw new Error('The call failed because isReachable is false');
-      return cloneJson(handle());
+      return cloneJson(handleRequest());
     };
     return {
-      readHead: () => respond(() => (this.isSessionValid ? this.head : 'unauthenticated')),
-      readPage: query => respond(() => this.readPage(query)),
-      push: (cursor, records) => respond(() => this.push(cursor, records)),
+      readHead: () => createResponse(() => (this.isSessionValid ? this.head : 'unauthenticated')),
+      readPage: query => createResponse(() => this.readPage(query)),
+      push: (cursor, records) => createResponse(() => this.push(cursor, records)),
     };
   }
 
@@ -80,11 +80,13 @@ export class MemoryServer {
 
   private readPage({ kind, afterRevision, afterDocument, pageSize }: PageQuery) {
     if (!this.isAccessible()) throw new Error(`Permission to read ${kind} is denied`);
-    const compare = (left: { id: string; revision: number }, right: typeof left) =>
+    const compareByRevision = (left: { id: string; revision: number }, right: typeof left) =>
       left.revision - right.revision || compareStrings(left.id, right.id);
     return this.listRecords(kind)
-      .filter(record => record.revision > afterRevision && (!afterDocument || compare(record, afterDocument) > 0))
-      .sort(compare)
+      .filter(
+        record => record.revision > afterRevision && (!afterDocument || compareByRevision(record, afterDocument) > 0),
+      )
+      .sort(compareByRevision)
       .slice(0, pageSize)
       .map(record => ({ id: record.id, revision: record.revision, fields: record }));
   }
@@ -110,7 +112,7 @@ export class MemoryServer {
     return !stored || (stored.number === record.number && isEqual(stored.snapshot, record.snapshot));
   }
 
-  private store(records: readonly KindedRecord[]): void {
+  private storeRecords(records: readonly KindedRecord[]): void {
     const { revision } = this.head;
     const stampedRecords = records.map(({ kind, record }) => attachKind(kind, cloneJson({ ...record, revision })));
     writeTables(this.tables, { put: groupRecordsByKind(stampedRecords) });

@@ -18,7 +18,7 @@ export function describeRemoteStoreContract(createAccount: (data: AccountData) =
   let account: RemoteAccount;
 
   const readHead = async () => (await account.store.readHead()) as SyncHead;
-  const push = async (...records: KindedRecord[]) => account.store.push(await readHead(), records);
+  const pushRecords = async (...records: KindedRecord[]) => account.store.push(await readHead(), records);
   const createExpense = (overrides = {}) =>
     attachKind('expenses', createTestExpense({ userId: account.userId, ...overrides }));
 
@@ -38,7 +38,7 @@ export function describeRemoteStoreContract(createAccount: (data: AccountData) =
 
     it('increments the head and stamps the pushed records', async () => {
       const expense = createExpense();
-      expect(await push(expense)).toBe('stored');
+      expect(await pushRecords(expense)).toBe('stored');
       expect((await readHead()).revision).toBe(2);
       expect(await readRecords('expenses')).toEqual([{ ...expense.record, revision: 2 }]);
     });
@@ -48,8 +48,8 @@ export function describeRemoteStoreContract(createAccount: (data: AccountData) =
     });
 
     it('pages by revision and then by id', async () => {
-      await push(createExpense({ id: 'd' }), createExpense({ id: 'c' }), createExpense({ id: 'b' }));
-      await push(createExpense({ id: 'a' }));
+      await pushRecords(createExpense({ id: 'd' }), createExpense({ id: 'c' }), createExpense({ id: 'b' }));
+      await pushRecords(createExpense({ id: 'a' }));
       const query = { kind: 'expenses', afterRevision: 0, pageSize: 2 } as const;
       const firstPage = await account.store.readPage({ ...query, afterDocument: null });
       const secondPage = await account.store.readPage({ ...query, afterDocument: firstPage.at(-1) ?? null });
@@ -74,7 +74,7 @@ export function describeRemoteStoreContract(createAccount: (data: AccountData) =
     });
 
     it('stores nothing of a push with one invalid record', async () => {
-      expect(await push(createExpense(), createExpense({ amountPence: -1 }))).toBe('rejected');
+      expect(await pushRecords(createExpense(), createExpense({ amountPence: -1 }))).toBe('rejected');
       expect([(await readHead()).revision, await readRecords('expenses')]).toEqual([1, []]);
     });
 
@@ -82,19 +82,19 @@ export function describeRemoteStoreContract(createAccount: (data: AccountData) =
       const shifts = range(MAX_RECORDS_PER_PUSH).map(() =>
         attachKind('shifts', createTestShift({ userId: account.userId })),
       );
-      expect(await push(...shifts)).toBe('stored');
+      expect(await pushRecords(...shifts)).toBe('stored');
     });
 
     it('refuses a changed invoice number', async () => {
       const invoice = createTestInvoice({ userId: account.userId });
-      expect(await push(attachKind('invoices', invoice))).toBe('stored');
-      expect(await push(attachKind('invoices', { ...invoice, number: 'INV-9999' }))).toBe('rejected');
+      expect(await pushRecords(attachKind('invoices', invoice))).toBe('stored');
+      expect(await pushRecords(attachKind('invoices', { ...invoice, number: 'INV-9999' }))).toBe('rejected');
     });
 
     it('refuses a changed entitlement', async () => {
       await account.setEntitlement('free');
       const [profile] = (await readRecords('profile')) as [AccountData['profile']];
-      expect(await push(attachKind('profile', { ...profile, entitlement: 'pro' }))).toBe('rejected');
+      expect(await pushRecords(attachKind('profile', { ...profile, entitlement: 'pro' }))).toBe('rejected');
     });
 
     it('delivers an entitlement change as a new revision of the profile', async () => {
@@ -108,13 +108,13 @@ export function describeRemoteStoreContract(createAccount: (data: AccountData) =
       ['stored', { source: 'manual' }],
     ])('answers %s to the new import %j without Pro', async (outcome, fields) => {
       await account.setEntitlement('free');
-      expect(await push(createExpense({ importHash: 'hash', ...fields }))).toBe(outcome);
+      expect(await pushRecords(createExpense({ importHash: 'hash', ...fields }))).toBe(outcome);
     });
 
     it('shows the deletion marker and refuses pushes once the account is deleted', async () => {
       await account.deleteAccount();
       expect((await readHead()).deletedAt).toEqual(expect.any(Number));
-      expect(await push(createExpense())).toBe('rejected');
+      expect(await pushRecords(createExpense())).toBe('rejected');
     });
 
     it('reports a lost session', async () => {

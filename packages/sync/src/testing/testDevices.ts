@@ -36,7 +36,7 @@ export async function openTestDevice({
   }
 
   /** Commits `changes` as one action, without validation. */
-  async function save(changes: ChangeSet): Promise<void> {
+  async function saveChanges(changes: ChangeSet): Promise<void> {
     await engine.commit(() => ({ ok: true, changes, value: undefined }));
   }
 
@@ -46,7 +46,7 @@ export async function openTestDevice({
     remoteStore,
     getData,
     perform,
-    save,
+    saveChanges,
     sync: () => engine.syncNow(),
     getStatus: () => engine.getSnapshot().status,
     getConflicts: () => engine.getSnapshot().conflicts,

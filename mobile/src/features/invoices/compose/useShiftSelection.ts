@@ -13,7 +13,7 @@ interface Defaults {
 }
 
 /**
- * Tracks which of a practice's invoiceable shifts are ticked. Only the user's departures from `defaults` are
+ * Tracks which of a practice's invoiceable shifts are checked. Only the user's departures from `defaults` are
  * state, so the selection follows edits and syncs that arrive while the form is open.
  */
 export function useShiftSelection(data: AccountData, practice: Practice, defaults: Defaults) {
