@@ -30,7 +30,7 @@ test('signed out', async ({ page }) => {
 });
 
 test('empty account', async ({ page, openAccount }) => {
-  await openAccount({ practices: [], profile: createTestProfile({ entitlement: 'free', sortCode: '' }) });
+  await openAccount({ practices: [], profile: createTestProfile({ entitlement: 'free', payee: '', sortCode: '', accountNumber: '' }) });
   await captureScenes(page, EMPTY_ACCOUNT_SCENES);
 });
 

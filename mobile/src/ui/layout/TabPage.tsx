@@ -31,7 +31,7 @@ export function TabPage({ title, overline, actions, scroll = true, detail, child
       <View role="main" style={styles.page}>
         <View style={hasDetailPane ? styles.listPane : styles.singlePane}>
           <Row gap="sm" style={[styles.header, { paddingHorizontal: gutter, paddingTop: gutter }]}>
-            <Stack fill gap="none">
+            <Stack fill gap="none" justify="center" style={styles.title}>
               {overline ? (
                 <Text variant="caption" color="textSecondary">
                   {overline}
@@ -57,4 +57,6 @@ const useStyles = createStyles(palette => ({
   listPane: { flex: 1, maxWidth: sizes.listPaneWidth, borderRightWidth: 1, borderColor: palette.border },
   detailPane: { flex: 1, paddingTop: spacing.xl },
   header: { paddingBottom: spacing.sm },
+  // As tall as an action, so the title is in the same position on tabs without one.
+  title: { minHeight: sizes.touchTarget },
 }));
