@@ -30,7 +30,10 @@ test('signed out', async ({ page }) => {
 });
 
 test('empty account', async ({ page, openAccount }) => {
-  await openAccount({ practices: [], profile: createTestProfile({ entitlement: 'free', payee: '', sortCode: '', accountNumber: '' }) });
+  await openAccount({
+    practices: [],
+    profile: createTestProfile({ entitlement: 'free', payee: '', sortCode: '', accountNumber: '' }),
+  });
   await captureScenes(page, EMPTY_ACCOUNT_SCENES);
 });
 

@@ -68,8 +68,8 @@ describe('two tabs', () => {
   it('issue different numbers at the same moment, even if no broadcast arrives', async () => {
     jest.spyOn(BroadcastChannel.prototype, 'postMessage').mockImplementation(() => {});
     const invoices = await Promise.all([
-      firstTab.perform(createInvoice, { shiftIds: ['first'] }),
-      secondTab.perform(createInvoice, { shiftIds: ['second'] }),
+      firstTab.performAction(createInvoice, { shiftIds: ['first'] }),
+      secondTab.performAction(createInvoice, { shiftIds: ['second'] }),
     ]);
     expect(invoices.map(({ number }) => number).sort()).toEqual(['INV-0001', 'INV-0002']);
   });

@@ -42,8 +42,10 @@ async function createExpenseConflict() {
 /** The phone invoices the first shift, while the laptop sends an invoice for `shiftIds` with the same number. */
 async function createInvoiceClash(shiftIds: string[]) {
   const { phone, laptop } = await openTwoDevices({ shifts: ['first', 'second'].map(id => createTestShift({ id })) });
-  await phone.perform(createInvoice, { shiftIds: ['first'] });
-  await laptop.perform(markInvoiceSent, { invoiceId: (await laptop.perform(createInvoice, { shiftIds })).id });
+  await phone.performAction(createInvoice, { shiftIds: ['first'] });
+  await laptop.performAction(markInvoiceSent, {
+    invoiceId: (await laptop.performAction(createInvoice, { shiftIds })).id,
+  });
   await syncInOrder(phone, laptop);
   return laptop;
 }
@@ -142,7 +144,7 @@ describe('Settings > Sync', () => {
   it('keeps a refused import as manual expenses', async () => {
     const { server, phone } = await openTwoDevices();
     const [debit] = addImportHashes([{ date: TEST_TODAY, amountPence: 480, description: 'Car park' }]);
-    await phone.perform(importExpenses, { rows: [{ ...debit, category: 'other', travelType: null }] });
+    await phone.performAction(importExpenses, { rows: [{ ...debit, category: 'other', travelType: null }] });
     server.setEntitlement('free');
     await renderDevice(phone, SYNC_PATH);
     await pressButton('Keep as manual expenses');
@@ -165,8 +167,8 @@ describe('Home', () => {
   it('asks the user to move or remove a payment on a void invoice', async () => {
     const invoice = createTestInvoice();
     const { phone, laptop } = await openTwoDevices({ invoices: [invoice] });
-    await phone.perform(voidInvoice, { invoiceId: invoice.id });
-    await laptop.perform(markInvoicePaid, { invoiceId: invoice.id, date: TEST_TODAY });
+    await phone.performAction(voidInvoice, { invoiceId: invoice.id });
+    await laptop.performAction(markInvoicePaid, { invoiceId: invoice.id, date: TEST_TODAY });
     await syncInOrder(phone, laptop);
     await renderDevice(laptop);
     expect(await screen.findByText('Move or remove a £400.00 payment')).toBeOnTheScreen();

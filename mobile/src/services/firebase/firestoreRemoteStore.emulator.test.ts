@@ -72,7 +72,7 @@ it('acceptance 8: an expense added offline on the phone reaches a second client 
 
   const failingFetch = jest.spyOn(globalThis, 'fetch').mockRejectedValue(new TypeError('Network request failed'));
   const fields = { date: TEST_TODAY, amountPence: 480, description: 'Parking', receiptPath: null };
-  const expense = await phone.perform(saveExpense, { ...fields, category: 'travel', travelType: 'parking' });
+  const expense = await phone.performAction(saveExpense, { ...fields, category: 'travel', travelType: 'parking' });
   await phone.sync();
   expect(phone.getStatus()).toMatchObject({ phase: 'offline', pendingCount: 1 });
   await phone.engine.close();
@@ -88,7 +88,9 @@ it('gives two numbers to two devices that push the same one simultaneously', asy
   const shiftIds = ['first', 'second'];
   const userId = await createAccount(createTestAccount({ shifts: shiftIds.map(id => createTestShift({ id })) }));
   const devices = [await openSyncedDevice(userId), await openSyncedDevice(userId)];
-  await Promise.all(devices.map((device, index) => device.perform(createInvoice, { shiftIds: [shiftIds[index]] })));
+  await Promise.all(
+    devices.map((device, index) => device.performAction(createInvoice, { shiftIds: [shiftIds[index]] })),
+  );
   await Promise.all(devices.map(device => device.sync()));
 
   const { invoices } = (await openSyncedDevice(userId)).getData();

@@ -17,7 +17,7 @@ const expense = createTestExpense();
 async function createExpenseConflict() {
   const { phone, laptop } = await openTwoDevices({ expenses: [expense] });
   await phone.saveChanges({ expenses: [{ ...expense, description: 'Edited' }] });
-  await laptop.perform(deleteExpenses, { expenseIds: [expense.id] });
+  await laptop.performAction(deleteExpenses, { expenseIds: [expense.id] });
   await syncInOrder(phone, laptop);
   return { phone, laptop, conflict: laptop.getConflicts()[0] };
 }
@@ -25,8 +25,8 @@ async function createExpenseConflict() {
 async function createPaymentConflict() {
   const invoice = createTestInvoice();
   const { phone, laptop } = await openTwoDevices({ invoices: [invoice] });
-  const paymentIds = await phone.perform(markInvoicePaid, { invoiceId: invoice.id, date: TEST_TODAY });
-  await laptop.perform(markInvoicePaid, { invoiceId: invoice.id, date: '2027-01-08' });
+  const paymentIds = await phone.performAction(markInvoicePaid, { invoiceId: invoice.id, date: TEST_TODAY });
+  await laptop.performAction(markInvoicePaid, { invoiceId: invoice.id, date: '2027-01-08' });
   await syncInOrder(phone, laptop);
   return { laptop, invoiceId: invoice.id, paymentIds, conflict: laptop.getConflicts()[0] };
 }
@@ -34,24 +34,24 @@ async function createPaymentConflict() {
 describe('restoreConflict', () => {
   it('brings the losing version to every device', async () => {
     const { phone, laptop, conflict } = await createExpenseConflict();
-    await laptop.perform(restoreConflict, conflict);
+    await laptop.performAction(restoreConflict, conflict);
     await syncInOrder(laptop, phone);
     expect(phone.getData().expenses.get(expense.id)?.description).toBe('Edited');
   });
 
   it('restores only the lost fields of the profile', async () => {
     const { phone, laptop } = await openTwoDevices();
-    await phone.perform(updateProfile, { payee: 'Earlier' });
-    await laptop.perform(updateProfile, { payee: 'Later', mileagePence: 50 });
+    await phone.performAction(updateProfile, { payee: 'Earlier' });
+    await laptop.performAction(updateProfile, { payee: 'Later', mileagePence: 50 });
     await syncInOrder(phone, laptop);
-    await laptop.perform(restoreConflict, laptop.getConflicts()[0]);
+    await laptop.performAction(restoreConflict, laptop.getConflicts()[0]);
     expect(laptop.getData().profile).toMatchObject({ payee: 'Earlier', mileagePence: 50 });
   });
 
   it('refuses to change an invoiced shift', async () => {
     const shift = createTestShift();
     const { phone, laptop } = await openTwoDevices({ shifts: [shift] });
-    await phone.perform(createInvoice, { shiftIds: [shift.id] });
+    await phone.performAction(createInvoice, { shiftIds: [shift.id] });
     await laptop.saveChanges({ shifts: [{ ...shift, notes: 'Edited' }] });
     await syncInOrder(phone, laptop);
     expect(canRestoreConflict(laptop.getData(), laptop.getConflicts()[0], TEST_TODAY)).toBe(false);
@@ -64,8 +64,8 @@ describe('restoreConflict', () => {
 
   it('restores a payment once the other one is removed', async () => {
     const { laptop, invoiceId, paymentIds, conflict } = await createPaymentConflict();
-    await laptop.perform(removePayments, { paymentIds });
-    await laptop.perform(restoreConflict, conflict);
+    await laptop.performAction(removePayments, { paymentIds });
+    await laptop.performAction(restoreConflict, conflict);
     expect(laptop.getData().invoices.get(invoiceId)?.paidDate).toBe('2027-01-08');
   });
 });
@@ -87,7 +87,7 @@ describe('an import that is refused because Pro has lapsed', () => {
   async function createRefusedImport() {
     const { server, phone } = await openTwoDevices();
     const debits = addImportHashes([{ date: '2027-01-05', amountPence: 480, description: 'Car park' }]);
-    await phone.perform(importExpenses, {
+    await phone.performAction(importExpenses, {
       rows: debits.map(debit => ({ ...debit, category: 'other' as const, travelType: null })),
     });
     server.setEntitlement('free');
@@ -97,7 +97,7 @@ describe('an import that is refused because Pro has lapsed', () => {
 
   it('syncs once it is kept as manual expenses', async () => {
     const { server, phone } = await createRefusedImport();
-    await phone.perform(keepImportsAsManual, phone.engine.getSnapshot());
+    await phone.performAction(keepImportsAsManual, phone.engine.getSnapshot());
     await phone.sync();
     expect(server.listRecords('expenses')).toMatchObject([{ source: 'manual', amountPence: 480 }]);
   });

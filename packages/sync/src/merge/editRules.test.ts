@@ -41,7 +41,7 @@ describe('rule 1: the latest edit wins', () => {
 
   it('records no conflict when both devices make the same edit', async () => {
     const { phone, laptop } = await openTwoDevices();
-    for (const device of [phone, laptop]) await device.perform(archivePractice, { practiceId: TEST_PRACTICE_ID });
+    for (const device of [phone, laptop]) await device.performAction(archivePractice, { practiceId: TEST_PRACTICE_ID });
     await syncInOrder(phone, laptop);
     expect(laptop.getConflicts()).toEqual([]);
   });
@@ -56,16 +56,19 @@ describe('rule 1: the latest edit wins', () => {
 
   it('lets a later Undo win over an earlier deletion', async () => {
     const { phone, laptop } = await openTwoDevices({ expenses: [expense] });
-    await phone.perform(deleteExpenses, { expenseIds: [expense.id] });
-    await laptop.perform(restoreExpenses, await laptop.perform(deleteExpenses, { expenseIds: [expense.id] }));
+    await phone.performAction(deleteExpenses, { expenseIds: [expense.id] });
+    await laptop.performAction(
+      restoreExpenses,
+      await laptop.performAction(deleteExpenses, { expenseIds: [expense.id] }),
+    );
     await syncInOrder(laptop, phone);
     expect(phone.getData().expenses.has(expense.id)).toBe(true);
   });
 
   it('merges the profile by field', async () => {
     const { phone, laptop } = await openTwoDevices();
-    await phone.perform(updateProfile, { accountNumber: '87654321' });
-    await laptop.perform(updateProfile, { nextInvoiceNumber: 43 });
+    await phone.performAction(updateProfile, { accountNumber: '87654321' });
+    await laptop.performAction(updateProfile, { nextInvoiceNumber: 43 });
     await syncInOrder(phone, laptop);
     expect(laptop.getData().profile).toMatchObject({ accountNumber: '87654321', nextInvoiceNumber: 43 });
     expect(laptop.getConflicts()).toEqual([]);
@@ -73,23 +76,23 @@ describe('rule 1: the latest edit wins', () => {
 
   it('records only the profile fields that both devices changed', async () => {
     const { phone, laptop } = await openTwoDevices();
-    await phone.perform(updateProfile, { payee: 'Earlier', mileagePence: 50 });
-    await laptop.perform(updateProfile, { payee: 'Later' });
+    await phone.performAction(updateProfile, { payee: 'Earlier', mileagePence: 50 });
+    await laptop.performAction(updateProfile, { payee: 'Later' });
     await syncInOrder(phone, laptop);
     expect(laptop.getConflicts()).toMatchObject([{ fields: ['payee'], losing: { record: { payee: 'Earlier' } } }]);
   });
 
   it('takes the larger of two invoice counters', async () => {
     const { phone, laptop } = await openTwoDevices();
-    await phone.perform(updateProfile, { nextInvoiceNumber: 50 });
-    await laptop.perform(updateProfile, { nextInvoiceNumber: 43 });
+    await phone.performAction(updateProfile, { nextInvoiceNumber: 50 });
+    await laptop.performAction(updateProfile, { nextInvoiceNumber: 43 });
     await syncInOrder(phone, laptop);
     expect(laptop.getData().profile.nextInvoiceNumber).toBe(50);
   });
 
   it('takes the entitlement from the server', async () => {
     const { server, laptop } = await openTwoDevices({ profile: createTestProfile({ entitlement: 'free' }) });
-    await laptop.perform(updateProfile, { payee: 'Later' });
+    await laptop.performAction(updateProfile, { payee: 'Later' });
     server.setEntitlement('pro');
     await laptop.sync();
     expect(server.listRecords('profile')).toMatchObject([{ payee: 'Later', entitlement: 'pro' }]);
@@ -99,7 +102,7 @@ describe('rule 1: the latest edit wins', () => {
 describe('rule 2: imports', () => {
   it('gives one record, without a conflict, for the same import on two devices', async () => {
     const { server, phone, laptop } = await openTwoDevices();
-    for (const device of [phone, laptop]) await device.perform(importExpenses, { rows });
+    for (const device of [phone, laptop]) await device.performAction(importExpenses, { rows });
     await syncInOrder(phone, laptop);
     expect(server.listRecords('expenses')).toHaveLength(1);
     expect(laptop.getConflicts()).toEqual([]);
@@ -107,17 +110,17 @@ describe('rule 2: imports', () => {
 
   it('keeps the live copy on the server over a later import', async () => {
     const { phone, laptop } = await openTwoDevices();
-    await phone.perform(importExpenses, { rows: [{ ...rows[0], category: 'training' }] });
-    await laptop.perform(importExpenses, { rows });
+    await phone.performAction(importExpenses, { rows: [{ ...rows[0], category: 'training' }] });
+    await laptop.performAction(importExpenses, { rows });
     await syncInOrder(phone, laptop);
     expect([...laptop.getData().expenses.values()]).toMatchObject([{ category: 'training' }]);
   });
 
   it('revives a tombstone with a later import', async () => {
     const { phone, laptop } = await openTwoDevices();
-    const { importedIds } = await phone.perform(importExpenses, { rows });
-    await phone.perform(deleteExpenses, { expenseIds: importedIds });
-    await laptop.perform(importExpenses, { rows });
+    const { importedIds } = await phone.performAction(importExpenses, { rows });
+    await phone.performAction(deleteExpenses, { expenseIds: importedIds });
+    await laptop.performAction(importExpenses, { rows });
     await syncInOrder(phone, laptop, phone);
     expect([...phone.getData().expenses.keys()]).toEqual(importedIds);
   });
@@ -127,7 +130,7 @@ describe('rule 8: a practice deleted on one device and used on another', () => {
   it.each(['deletion', 'shift'])('comes back archived when the %s syncs first', async firstChange => {
     const { server, phone, laptop } = await openTwoDevices();
     await phone.saveChanges({ shifts: [createTestShift()] });
-    await laptop.perform(deletePractice, { practiceId: TEST_PRACTICE_ID });
+    await laptop.performAction(deletePractice, { practiceId: TEST_PRACTICE_ID });
     const [first, second] = firstChange === 'shift' ? [phone, laptop] : [laptop, phone];
     await syncInOrder(first, second);
     expect(server.listRecords('practices')).toMatchObject([{ deleted: false, archived: true }]);

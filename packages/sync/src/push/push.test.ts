@@ -45,7 +45,7 @@ describe('a push', () => {
     const shift = createTestShift();
     const { phone } = await openTwoDevices({ shifts: [shift] });
     const push = jest.spyOn(phone.remoteStore, 'push');
-    await phone.perform(createInvoice, { shiftIds: [shift.id] });
+    await phone.performAction(createInvoice, { shiftIds: [shift.id] });
     await phone.sync();
     expect(push.mock.calls.map(([, records]) => records.map(({ kind }) => kind).sort())).toEqual([
       ['invoices', 'profile', 'shifts'],
@@ -66,7 +66,7 @@ describe('a push', () => {
     const shifts = range(500).map(() => createTestShift());
     await phone.saveChanges({ shifts });
     for (const part of [shifts.slice(0, 250), shifts.slice(250)])
-      await phone.perform(createInvoice, { shiftIds: part.map(({ id }) => id) });
+      await phone.performAction(createInvoice, { shiftIds: part.map(({ id }) => id) });
     await phone.sync();
     expect(push.mock.calls.map(([, records]) => records.length)).toEqual([1, 251, 251]);
   });
@@ -109,7 +109,7 @@ describe('after a lost response', () => {
   it('an invoice keeps its number', async () => {
     const shift = createTestShift();
     const { server, phone } = await openTwoDevices({ shifts: [shift] });
-    await phone.perform(createInvoice, { shiftIds: [shift.id] });
+    await phone.performAction(createInvoice, { shiftIds: [shift.id] });
     await syncLosingResponse(phone);
     await phone.sync();
     expect(server.listRecords('invoices')).toMatchObject([{ number: 'INV-0001', status: 'draft' }]);
@@ -118,10 +118,10 @@ describe('after a lost response', () => {
 
   it('another device’s undoing of the pushed change is recorded', async () => {
     const { phone, laptop } = await openTwoDevices();
-    await phone.perform(updateProfile, { mileagePence: 50 });
+    await phone.performAction(updateProfile, { mileagePence: 50 });
     await syncLosingResponse(phone);
     await laptop.sync();
-    await laptop.perform(updateProfile, { mileagePence: 45 });
+    await laptop.performAction(updateProfile, { mileagePence: 45 });
     await syncInOrder(laptop, phone);
     expect(phone.getConflicts()).toMatchObject([
       { fields: ['mileagePence'], losing: { record: { mileagePence: 45 } } },
@@ -134,7 +134,7 @@ describe('a refused write', () => {
     const shift = createTestShift();
     const { server, phone } = await openTwoDevices({ shifts: [shift] });
     server.isRefused = ({ kind }) => kind === 'invoices';
-    const invoice = await phone.perform(createInvoice, { shiftIds: [shift.id] });
+    const invoice = await phone.performAction(createInvoice, { shiftIds: [shift.id] });
     await phone.saveChanges({ expenses: [expense] });
     await phone.sync();
     expect(phone.engine.getSnapshot().flaggedIds).toEqual(new Set([invoice.id, shift.id]));
@@ -155,8 +155,8 @@ describe('a refused write', () => {
     const shift = createTestShift();
     const { server, phone } = await openTwoDevices({ shifts: [shift] });
     server.isRefused = ({ kind }) => kind === 'shifts';
-    await phone.perform(deleteShift, { shiftId: shift.id });
-    await phone.perform(deletePractice, { practiceId: TEST_PRACTICE_ID });
+    await phone.performAction(deleteShift, { shiftId: shift.id });
+    await phone.performAction(deletePractice, { practiceId: TEST_PRACTICE_ID });
     await phone.sync();
     expect(server.listRecords('practices')).toMatchObject([{ deleted: false }]);
   });
@@ -165,11 +165,11 @@ describe('a refused write', () => {
     const [credit] = addImportHashes([{ date: TEST_TODAY, amountPence: 10_000, description: 'Fernhollow' }]);
     const [first, second] = [createTestInvoice(), createTestInvoice({ number: 'INV-0002' })];
     const { server, phone } = await openTwoDevices({ invoices: [first, second] });
-    const paymentIds = await phone.perform(recordCreditPayment, { credit, invoiceIds: [first.id] });
+    const paymentIds = await phone.performAction(recordCreditPayment, { credit, invoiceIds: [first.id] });
     await phone.sync();
     server.isRefused = ({ record }) => record.id === first.id;
-    await phone.perform(removePayments, { paymentIds });
-    await phone.perform(recordCreditPayment, { credit, invoiceIds: [second.id] });
+    await phone.performAction(removePayments, { paymentIds });
+    await phone.performAction(recordCreditPayment, { credit, invoiceIds: [second.id] });
     await phone.sync();
     expect(server.listRecords('invoices').map(getInvoicePaidPence)).toEqual([10_000, 0]);
   });
@@ -191,7 +191,7 @@ describe('a refused write', () => {
 
   it('leaves the outbox when the user deletes the record', async () => {
     const { phone } = await createRefusedExpense();
-    await phone.perform(deleteExpenses, { expenseIds: [expense.id] });
+    await phone.performAction(deleteExpenses, { expenseIds: [expense.id] });
     expect(phone.getStatus().pendingCount).toBe(0);
   });
 

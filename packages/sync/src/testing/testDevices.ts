@@ -29,7 +29,7 @@ export async function openTestDevice({
   }
 
   /** Commits an action that must succeed. */
-  async function perform<Input, Value>(action: Action<Input, Value>, input: Input): Promise<Value> {
+  async function performAction<Input, Value>(action: Action<Input, Value>, input: Input): Promise<Value> {
     const result = await engine.commit(data => runAction(action, data, input, createTestContext({ now })));
     if (!result.ok) throw new Error(`Action ${action.name} failed: ${JSON.stringify(result.error)}`);
     return result.value;
@@ -45,7 +45,7 @@ export async function openTestDevice({
     localStore,
     remoteStore,
     getData,
-    perform,
+    performAction,
     saveChanges,
     sync: () => engine.syncNow(),
     getStatus: () => engine.getSnapshot().status,
