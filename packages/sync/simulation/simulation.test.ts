@@ -21,7 +21,7 @@ describe('three devices with random actions and faults', () => {
     expect(await runSimulation(7)).toEqual(await runSimulation(7));
   });
 
-  it('performAction every user action', async () => {
+  it('perform every user action', async () => {
     const unusedNames = new Set(Object.keys(USER_ACTIONS));
     for (let seed = 1; seed <= SEED_COUNT && unusedNames.size > 0; seed += 1) {
       for (const name of (await runSimulation(seed)).actionNames) unusedNames.delete(name);
