@@ -1,5 +1,13 @@
 import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
-import { createContext, use, useEffect, useState, type Dispatch, type ReactNode, type SetStateAction } from 'react';
+import {
+  createContext,
+  use,
+  useLayoutEffect,
+  useState,
+  type Dispatch,
+  type ReactNode,
+  type SetStateAction,
+} from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
@@ -28,7 +36,7 @@ export function OverlayProvider({ children }: { children: ReactNode }) {
 /** Wraps a sheet in the portal, and hides the screens beneath it from screen readers while it shows. */
 export function SheetContainer({ children }: { children?: ReactNode }) {
   const setSheetCount = use(SetSheetCountContext);
-  useEffect(() => {
+  useLayoutEffect(() => {
     setSheetCount?.(count => count + 1);
     return () => setSheetCount?.(count => count - 1);
   }, [setSheetCount]);
