@@ -44,7 +44,6 @@ export function CardSegment({ isFirst, isLast, children }: { isFirst: boolean; i
   const styles = useStyles();
   return (
     <View style={[styles.segment, isFirst && styles.firstSegment, isLast && styles.lastSegment]}>
-      {/* Above the row: on the web, FlashList can overlap a row's last pixel with the next row. */}
       {!isFirst && <Divider />}
       {children}
     </View>

@@ -1,19 +1,23 @@
 import { radii, spacing, type Tone } from '@locumfolio/theme';
+import { mapValues } from 'es-toolkit';
 import { StyleSheet, View } from 'react-native';
 import { Text } from './Text';
-import { usePalette } from './theme';
+import { createStyles } from './theme';
 
 export function StatusPill({ label, tone }: { label: string; tone: Tone }) {
-  const { foreground, container } = usePalette().tones[tone];
   return (
-    <View style={[styles.pill, { backgroundColor: container }]}>
-      <View style={[styles.dot, { backgroundColor: foreground }]} />
-      <Text variant="micro" style={[styles.label, { color: foreground }]}>
+    <View style={[styles.pill, usePillStyles()[tone]]}>
+      <View style={[styles.dot, useDotStyles()[tone]]} />
+      <Text variant="micro" style={[styles.label, useLabelStyles()[tone]]}>
         {label}
       </Text>
     </View>
   );
 }
+
+const usePillStyles = createStyles(({ tones }) => mapValues(tones, tone => ({ backgroundColor: tone.container })));
+const useDotStyles = createStyles(({ tones }) => mapValues(tones, tone => ({ backgroundColor: tone.foreground })));
+const useLabelStyles = createStyles(({ tones }) => mapValues(tones, tone => ({ color: tone.foreground })));
 
 const styles = StyleSheet.create({
   pill: {

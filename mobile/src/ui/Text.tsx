@@ -1,6 +1,6 @@
 import { typography, type TextVariant } from '@locumfolio/theme';
 import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
-import { useColor, type ColorName } from './theme';
+import { useColorStyle, type ColorName } from './theme';
 
 interface Props extends TextProps {
   variant?: TextVariant;
@@ -14,10 +14,15 @@ export function Text({ variant = 'body', color = 'text', align, style, ...textPr
   return (
     <NativeText
       maxFontSizeMultiplier={maxFontSizeMultiplier}
-      style={[styles[variant], { color: useColor(color), textAlign: align }, style]}
+      style={[styles[variant], useColorStyle(color), align && alignStyles[align], style]}
       {...textProps}
     />
   );
 }
 
 const styles = StyleSheet.create(typography);
+const alignStyles = StyleSheet.create({
+  left: { textAlign: 'left' },
+  center: { textAlign: 'center' },
+  right: { textAlign: 'right' },
+});

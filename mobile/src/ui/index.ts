@@ -21,6 +21,7 @@ export { IconButton } from './IconButton';
 export { Columns } from './layout/Columns';
 export { usePageGutter } from './layout/contentContext';
 export { List } from './layout/List';
+export type { ListItemInfo } from './layout/listProps';
 export { NotFoundPage } from './layout/NotFoundPage';
 export { Page } from './layout/Page';
 export { ScrollContent } from './layout/ScrollContent';

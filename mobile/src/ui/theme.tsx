@@ -1,4 +1,5 @@
 import { darkPalette, lightPalette, sizes, type Palette } from '@locumfolio/theme';
+import { mapValues } from 'es-toolkit';
 import { createContext, use, type ReactNode } from 'react';
 import { StyleSheet, useColorScheme, useWindowDimensions } from 'react-native';
 
@@ -54,9 +55,19 @@ export function createStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
 
 export type ColorName = Exclude<keyof Palette, 'tones' | 'practices'> | 'success' | 'warning' | 'info';
 
+function getNamedColors({ tones, practices, ...colors }: Palette): Record<ColorName, string> {
+  return { ...colors, success: tones.success.foreground, warning: tones.warning.foreground, info: tones.info.foreground };
+}
+
+const useColorStyles = createStyles(palette => mapValues(getNamedColors(palette), color => ({ color })));
+
+/** react-native-web resolves a style sheet's entry once, but an inline style on every render. */
+export function useColorStyle(name: ColorName): { color: string } {
+  return useColorStyles()[name];
+}
+
 export function useColor(name: ColorName): string {
-  const palette = usePalette();
-  return name === 'success' || name === 'warning' || name === 'info' ? palette.tones[name].foreground : palette[name];
+  return useColorStyle(name).color;
 }
 
 export function getPracticeColors(palette: Palette, colorIndex: number) {

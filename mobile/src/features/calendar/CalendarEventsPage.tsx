@@ -134,7 +134,7 @@ export function CalendarEventsPage({ sourceName, events, fileState }: Props) {
         header={header}
         data={visibleRows}
         keyExtractor={row => row.event.id}
-        ListEmptyComponent={
+        emptyState={
           <EmptyState
             icon={CalendarSearch}
             tone="neutral"

@@ -66,7 +66,7 @@ export function ExpenseList({ range, query, header, isHeaderOnly }: Props) {
           <ExpenseRow expense={item} />
         </CardSegment>
       )}
-      ListEmptyComponent={isHeaderOnly ? null : emptyState}
+      emptyState={isHeaderOnly ? null : emptyState}
     />
   );
 }

@@ -119,7 +119,7 @@ export function InvoicesScreen({ route }: ScreenProps<'Invoices'>) {
         }
         data={rows}
         keyExtractor={invoice => invoice.id}
-        ListEmptyComponent={emptyState}
+        emptyState={emptyState}
         renderItem={({ item, index }) => (
           <CardSegment isFirst={index === 0} isLast={index === rows.length - 1}>
             <InvoiceRow

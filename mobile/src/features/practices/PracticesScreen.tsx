@@ -105,7 +105,7 @@ export function PracticesScreen({ route }: ScreenProps<'Practices'>) {
             </CardSegment>
           </>
         )}
-        ListEmptyComponent={
+        emptyState={
           <EmptyState
             icon={SearchX}
             tone="neutral"

@@ -118,9 +118,9 @@ export function DiaryPage({ params }: { params: TabParams['Shifts'] }) {
         calendar
       ) : (
         <ShiftList
-          key={`${filterKey} ${addedShift?.id}`}
+          key={filterKey}
           shifts={filteredShifts}
-          initialDate={addedShift?.date ?? today}
+          scrollTarget={{ key: addedShift?.id ?? '', date: addedShift?.date ?? today }}
           emptyState={
             <EmptyState
               icon={SearchX}

@@ -144,7 +144,7 @@ export function ReviewStep({ review, progress, onBack, onImport }: Props) {
             />
           </CardSegment>
         )}
-        ListEmptyComponent={
+        emptyState={
           <EmptyState icon={SearchX} tone="neutral" title="No matching rows" message="Try a name or an amount." />
         }
       />

@@ -1,21 +1,21 @@
 import { spacing } from '@locumfolio/theme';
-import { StyleSheet, View, type FlexStyle, type ViewProps } from 'react-native';
+import { mapValues } from 'es-toolkit';
+import { StyleSheet, View, type ViewProps } from 'react-native';
 
 interface Props extends ViewProps {
   gap?: keyof typeof spacing | 'none';
-  align?: FlexStyle['alignItems'];
-  justify?: FlexStyle['justifyContent'];
+  align?: keyof typeof alignStyles;
+  justify?: keyof typeof justifyStyles;
   /** Takes the remaining space in its parent. */
   fill?: boolean;
 }
 
 /** Lays out its children vertically. */
 export function Stack({ gap = 'md', align, justify, fill, style, ...viewProps }: Props) {
-  const gapSize = gap === 'none' ? 0 : spacing[gap];
   return (
     <View
       style={[
-        { rowGap: gapSize, columnGap: gapSize, alignItems: align, justifyContent: justify },
+        gap !== 'none' && gapStyles[gap], align && alignStyles[align], justify && justifyStyles[justify],
         fill && styles.fill,
         style,
       ]}
@@ -29,6 +29,19 @@ export function Row({ align = 'center', wrap, style, ...stackProps }: Props & { 
   return <Stack align={align} style={[styles.row, wrap && styles.wrap, style]} {...stackProps} />;
 }
 
+const gapStyles = StyleSheet.create(mapValues(spacing, size => ({ rowGap: size, columnGap: size })));
+const alignStyles = StyleSheet.create({
+  'flex-start': { alignItems: 'flex-start' },
+  center: { alignItems: 'center' },
+  'flex-end': { alignItems: 'flex-end' },
+  baseline: { alignItems: 'baseline' },
+  stretch: { alignItems: 'stretch' },
+});
+const justifyStyles = StyleSheet.create({
+  center: { justifyContent: 'center' },
+  'flex-end': { justifyContent: 'flex-end' },
+  'space-between': { justifyContent: 'space-between' },
+});
 const styles = StyleSheet.create({
   fill: { flex: 1, minWidth: 0 },
   row: { flexDirection: 'row' },
