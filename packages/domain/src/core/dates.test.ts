@@ -1,5 +1,17 @@
+import { format } from 'date-fns/format';
+import { parseISO } from 'date-fns/parseISO';
+import { range } from 'es-toolkit';
 import fc from 'fast-check';
-import { addDays, addMonths, countDaysBetween, formatShortDate, getMonthRange, getTaxYear } from './dates';
+import {
+  addDays,
+  addMonths,
+  countDaysBetween,
+  formatDate,
+  formatShortDate,
+  getMonthRange,
+  getTaxYear,
+  type DateStyle,
+} from './dates';
 import { convertFromUkTime, convertToUkTime, formatDuration, parseTime } from './times';
 
 describe('dates', () => {
@@ -28,6 +40,34 @@ describe('dates', () => {
       '4 Jan',
       '21 Dec 2026',
     ]);
+  });
+});
+
+describe('formatDate', () => {
+  const patternByStyle: Record<DateStyle, string> = {
+    dayMonth: 'd MMM',
+    dayMonthYear: 'd MMM yyyy',
+    weekdayDayMonth: 'EEE d MMM',
+    weekdayDayMonthYear: 'EEE d MMM yyyy',
+    longWeekdayDayMonth: 'EEEE d MMMM',
+    longDayMonthYear: 'd MMMM yyyy',
+    numeric: 'dd/MM/yyyy',
+    weekday: 'EEE',
+    day: 'd',
+    month: 'MMM',
+    longMonth: 'MMMM',
+    monthYear: 'MMMM yyyy',
+  };
+  const leapYearDates = range(366).map(dayOffset => addDays('2028-01-01', dayOffset));
+
+  it.each(Object.entries(patternByStyle))('formats the style %s as date-fns formats %s', (style, pattern) => {
+    expect(leapYearDates.map(date => formatDate(date, style as DateStyle))).toEqual(
+      leapYearDates.map(date => format(parseISO(date), pattern)),
+    );
+  });
+
+  it('throws for an invalid date', () => {
+    expect(() => formatDate('2027-13-01')).toThrow(RangeError);
   });
 });
 

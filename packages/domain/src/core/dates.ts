@@ -1,7 +1,6 @@
 import { addDays as addDaysToDate } from 'date-fns/addDays';
 import { addMonths as addMonthsToDate } from 'date-fns/addMonths';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
-import { format } from 'date-fns/format';
 import { formatISO } from 'date-fns/formatISO';
 import { getISODay } from 'date-fns/getISODay';
 import { lastDayOfMonth } from 'date-fns/lastDayOfMonth';
@@ -18,22 +17,28 @@ export interface DateRange {
   end: IsoDate;
 }
 
-const DATE_PATTERNS = {
-  dayMonth: 'd MMM',
-  dayMonthYear: 'd MMM yyyy',
-  weekdayDayMonth: 'EEE d MMM',
-  weekdayDayMonthYear: 'EEE d MMM yyyy',
-  longWeekdayDayMonth: 'EEEE d MMMM',
-  longDayMonthYear: 'd MMMM yyyy',
-  numeric: 'dd/MM/yyyy',
-  weekday: 'EEE',
-  day: 'd',
-  month: 'MMM',
-  longMonth: 'MMMM',
-  monthYear: 'MMMM yyyy',
-};
+const MONTH_NAMES = 'January February March April May June July August September October November December'.split(' ');
+const WEEKDAY_NAMES = 'Sunday Monday Tuesday Wednesday Thursday Friday Saturday'.split(' ');
 
-export type DateStyle = keyof typeof DATE_PATTERNS;
+type DateParts = Record<'year' | 'month' | 'longMonth' | 'day' | 'weekday' | 'longWeekday', string>;
+
+// Every list row formats a date, and date-fns's `format` would parse its pattern again for each.
+const DATE_TEMPLATES = {
+  dayMonth: ({ day, month }) => `${day} ${month}`,
+  dayMonthYear: ({ day, month, year }) => `${day} ${month} ${year}`,
+  weekdayDayMonth: ({ weekday, day, month }) => `${weekday} ${day} ${month}`,
+  weekdayDayMonthYear: ({ weekday, day, month, year }) => `${weekday} ${day} ${month} ${year}`,
+  longWeekdayDayMonth: ({ longWeekday, day, longMonth }) => `${longWeekday} ${day} ${longMonth}`,
+  longDayMonthYear: ({ day, longMonth, year }) => `${day} ${longMonth} ${year}`,
+  numeric: (_, date) => date.split('-').reverse().join('/'),
+  weekday: ({ weekday }) => weekday,
+  day: ({ day }) => day,
+  month: ({ month }) => month,
+  longMonth: ({ longMonth }) => longMonth,
+  monthYear: ({ longMonth, year }) => `${longMonth} ${year}`,
+} satisfies Record<string, (parts: DateParts, date: IsoDate) => string>;
+
+export type DateStyle = keyof typeof DATE_TEMPLATES;
 
 /** Returns midnight on `date` in the device's time zone, as date pickers expect. */
 export function convertToLocalDate(date: IsoDate): Date {
@@ -44,8 +49,24 @@ export function convertFromLocalDate(localDate: Date): IsoDate {
   return formatISO(localDate, { representation: 'date' });
 }
 
+function getDateParts(date: IsoDate): DateParts {
+  // A date without a time is parsed as UTC.
+  const utcDate = new Date(date);
+  const longMonth = MONTH_NAMES[utcDate.getUTCMonth()];
+  const longWeekday = WEEKDAY_NAMES[utcDate.getUTCDay()];
+  if (!longMonth || !longWeekday) throw new RangeError(`Expected a YYYY-MM-DD date, but received date=${date}`);
+  return {
+    year: date.slice(0, 4),
+    month: longMonth.slice(0, 3),
+    longMonth,
+    day: String(utcDate.getUTCDate()),
+    weekday: longWeekday.slice(0, 3),
+    longWeekday,
+  };
+}
+
 export function formatDate(date: IsoDate, style: DateStyle = 'dayMonthYear'): string {
-  return format(parseISO(date), DATE_PATTERNS[style]);
+  return DATE_TEMPLATES[style](getDateParts(date), date);
 }
 
 /** Formats as `4 Jan`, with the year added when it differs from that of `today`. */
