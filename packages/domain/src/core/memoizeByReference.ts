@@ -7,7 +7,9 @@ export function memoizeByReference<Argument extends object, Value extends object
 ): (argument: Argument) => Value {
   const cache = new WeakMap<Argument, Value>();
   return argument => {
-    const value = cache.get(argument) ?? computeValue(argument);
+    const cachedValue = cache.get(argument);
+    if (cachedValue) return cachedValue;
+    const value = computeValue(argument);
     cache.set(argument, value);
     return value;
   };

@@ -3,9 +3,14 @@ export function formatCount(count: number, singular: string, plural = `${singula
   return `${count.toLocaleString('en-GB')} ${count === 1 ? singular : plural}`;
 }
 
+/** Returns the words of `query` in lower case. */
+export function listSearchWords(query: string): string[] {
+  return query.toLowerCase().split(/\s+/).filter(Boolean);
+}
+
 /** Returns a case-insensitive predicate that is true for text containing every word of `query`. */
 export function createSearchMatcher(query: string): (text: string) => boolean {
-  const words = query.toLowerCase().split(/\s+/).filter(Boolean);
+  const words = listSearchWords(query);
   return text => {
     const lowerCaseText = text.toLowerCase();
     return words.every(word => lowerCaseText.includes(word));

@@ -1,4 +1,5 @@
 import type { DateRange } from '../core/dates';
+import { compareStrings } from '../core/text';
 import type { AccountData } from '../records/accountData';
 import type { ExpenseCategory } from '../records/expense';
 import { getShiftTotalPence } from '../records/shift';
@@ -24,7 +25,9 @@ function summarizeByKey<Item, Key extends string>(
     item.recordCount += 1;
     itemsByKey.set(key, item);
   }
-  return [...itemsByKey.values()].sort((left, right) => right.amountPence - left.amountPence);
+  return [...itemsByKey.values()].sort(
+    (left, right) => right.amountPence - left.amountPence || compareStrings(left.key, right.key),
+  );
 }
 
 /** Returns Earned per practice id, largest first. */

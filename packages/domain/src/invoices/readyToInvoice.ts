@@ -1,10 +1,9 @@
 import { groupBy, sumBy } from 'es-toolkit';
 import type { IsoDate } from '../core/dates';
-import { memoizeByReference } from '../core/memoizeByReference';
 import type { AccountData } from '../records/accountData';
 import type { Practice } from '../records/practice';
 import { getShiftTotalPence, type Shift } from '../records/shift';
-import { compareShifts } from '../shifts/indexes';
+import { createShiftSelector } from '../shifts/indexes';
 
 export interface PracticeWork {
   practice: Practice;
@@ -30,9 +29,7 @@ export function isShiftReadyToInvoice(shift: Shift, today: IsoDate): boolean {
 }
 
 /** Lists the shifts that can go on an invoice, future ones included, oldest first. */
-export const listInvoiceableShifts = memoizeByReference((shifts: AccountData['shifts']): readonly Shift[] =>
-  [...shifts.values()].filter(isShiftInvoiceable).sort(compareShifts),
-);
+export const listInvoiceableShifts = createShiftSelector(isShiftInvoiceable);
 
 /** Groups `shifts` by practice, in order of practice name. */
 export function groupWorkByPractice(practices: AccountData['practices'], shifts: readonly Shift[]): PracticeWork[] {

@@ -1,5 +1,6 @@
 import { expenseSchema, type Expense } from './expense';
 import { invoiceSchema, type Invoice } from './invoice';
+import { deriveMonthIndex, type DatedRecord } from './monthIndex';
 import { pensionSubmissionSchema, type PensionSubmission } from './pensionSubmission';
 import { practiceSchema, type Practice } from './practice';
 import { prefsSchema, profileSchema, type NotificationPrefs, type Profile } from './profile';
@@ -61,14 +62,23 @@ function applyToCollection<Item extends { id: string; deleted: boolean }>(
   return nextCollection;
 }
 
+function applyToDatedCollection<Item extends DatedRecord & { deleted: boolean }>(
+  collection: ReadonlyMap<string, Item>,
+  changedRecords: readonly Item[] = [],
+): ReadonlyMap<string, Item> {
+  const nextCollection = applyToCollection(collection, changedRecords);
+  if (nextCollection !== collection) deriveMonthIndex(collection, nextCollection, changedRecords);
+  return nextCollection;
+}
+
 export function applyChanges(data: AccountData, changes: ChangeSet): AccountData {
   return {
     profile: changes.profile ?? data.profile,
     prefs: changes.prefs ?? data.prefs,
     practices: applyToCollection(data.practices, changes.practices),
-    shifts: applyToCollection(data.shifts, changes.shifts),
+    shifts: applyToDatedCollection(data.shifts, changes.shifts),
     invoices: applyToCollection(data.invoices, changes.invoices),
-    expenses: applyToCollection(data.expenses, changes.expenses),
+    expenses: applyToDatedCollection(data.expenses, changes.expenses),
     pensionSubmissions: applyToCollection(data.pensionSubmissions, changes.pensionSubmissions),
   };
 }

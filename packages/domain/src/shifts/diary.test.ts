@@ -76,7 +76,7 @@ describe('filterShifts', () => {
     practices: [createTestPractice(), createTestPractice({ id: 'ossery', name: 'Ossery Health Centre' })],
     shifts: [
       createTestShift({ id: 'a', date: '2026-12-01', notes: 'Duty doctor' }),
-      createTestShift({ id: 'b', practiceId: 'ossery', status: 'draft' }),
+      createTestShift({ id: 'b', practiceId: 'ossery', status: 'draft', cancelled: true }),
       createTestShift({
         id: 'c',
         practiceId: 'ossery',
@@ -92,6 +92,8 @@ describe('filterShifts', () => {
     [{ query: 'DUTY' }, ['a']],
     [{ query: 'visit ossery' }, ['c']],
     [{ query: 'dec 2026' }, ['a']],
+    [{ query: 'dec ossery' }, []],
+    [{ query: 'cancel' }, ['b']],
     [{ query: 'duty', status: 'draft' }, []],
   ])('applies %j', (filter, expectedIds) => {
     expect(filterShifts(data, filter).map(shift => shift.id)).toEqual(expectedIds);

@@ -1,8 +1,9 @@
 import { chunk, range } from 'es-toolkit';
 import { getMonth, getMonthRange, getWeekday, type IsoDate, type IsoMonth } from '../core/dates';
-import { groupByKey } from '../core/groupByKey';
+import { memoizeByReference } from '../core/memoizeByReference';
 import type { Shift } from '../records/shift';
 import { sumEarnedPence } from './amounts';
+import { splitByMonth } from './monthLists';
 
 const DAYS_PER_WEEK = 7;
 const UPCOMING_SHIFTS_IN_VIEW = 3;
@@ -19,6 +20,8 @@ export interface MonthSummary {
 export type DiaryItem =
   ({ kind: 'month' } & MonthSummary) | { kind: 'shift'; shift: Shift; isFirst: boolean; isLast: boolean };
 
+const NO_ITEMS: readonly DiaryItem[] = [];
+
 export function summarizeMonth(month: IsoMonth, shifts: readonly Shift[]): MonthSummary {
   return {
     month,
@@ -28,16 +31,20 @@ export function summarizeMonth(month: IsoMonth, shifts: readonly Shift[]): Month
   };
 }
 
+/** Cached, so that the rows of a month that an edit or a filter leaves alone keep their identity. */
+const listMonthItems = memoizeByReference((shifts: readonly Shift[]): readonly DiaryItem[] => {
+  const [firstShift] = shifts;
+  if (!firstShift) return NO_ITEMS;
+  const heading: DiaryItem = { kind: 'month', ...summarizeMonth(getMonth(firstShift.date), shifts) };
+  const rows = [...shifts]
+    .reverse()
+    .map((shift, index): DiaryItem => ({ kind: 'shift', shift, isFirst: index === 0, isLast: shift === firstShift }));
+  return [heading, ...rows];
+});
+
 /** Flattens `shifts`, which are earliest first, into month headings and shifts, latest first. */
 export function listDiaryItems(shifts: readonly Shift[]): DiaryItem[] {
-  const items: DiaryItem[] = [];
-  for (const [month, monthShifts] of groupByKey([...shifts].reverse(), shift => getMonth(shift.date))) {
-    items.push({ kind: 'month', ...summarizeMonth(month, monthShifts) });
-    monthShifts.forEach((shift, index) =>
-      items.push({ kind: 'shift', shift, isFirst: index === 0, isLast: index === monthShifts.length - 1 }),
-    );
-  }
-  return items;
+  return NO_ITEMS.concat(...splitByMonth(shifts).map(listMonthItems).reverse());
 }
 
 /** Returns the index at which to open `items` so that the next few shifts and the latest past ones are in view. */

@@ -1,9 +1,10 @@
 import { memoize } from 'es-toolkit';
-import { formatMonth, getMonth } from '../core/dates';
-import { createSearchMatcher } from '../core/text';
+import { formatMonth } from '../core/dates';
+import { listSearchWords } from '../core/text';
 import type { AccountData } from '../records/accountData';
 import type { Shift, ShiftStatus } from '../records/shift';
-import { listPracticeShifts, listShiftsByDate } from './indexes';
+import { listShiftsInMonth } from './indexes';
+import { joinMonths } from './monthLists';
 
 export interface ShiftFilter {
   practiceId?: string;
@@ -12,11 +13,23 @@ export interface ShiftFilter {
   query?: string;
 }
 
-const getMonthName = memoize((month: string) => formatMonth(month));
+function containsWord(text: string, word: string): boolean {
+  return text.length >= word.length && text.toLowerCase().includes(word);
+}
 
-function getSearchText(shift: Shift, practiceName = ''): string {
-  const extras = shift.extras.map(extra => extra.description).join(' ');
-  return `${practiceName} ${shift.notes} ${extras} ${getMonthName(getMonth(shift.date))} ${shift.cancelled ? 'cancelled' : ''}`;
+/** Tests the text that belongs to `shift` alone. */
+function hasOwnWord(shift: Shift, word: string): boolean {
+  return (
+    containsWord(shift.notes, word) ||
+    shift.extras.some(extra => containsWord(extra.description, word)) ||
+    (shift.cancelled && containsWord('cancelled', word))
+  );
+}
+
+/** Returns `shifts` itself when all of them match, which keeps the values that are cached for it. */
+function keepMatches(shifts: readonly Shift[], isMatch: (shift: Shift) => boolean): readonly Shift[] {
+  const matches = shifts.filter(isMatch);
+  return matches.length === shifts.length ? shifts : matches;
 }
 
 /** Returns the shifts that match every part of the filter, earliest first. */
@@ -24,9 +37,20 @@ export function filterShifts(
   { shifts, practices }: Pick<AccountData, 'shifts' | 'practices'>,
   { practiceId, status, query = '' }: ShiftFilter,
 ): readonly Shift[] {
-  const practiceShifts = practiceId ? listPracticeShifts(shifts, practiceId) : listShiftsByDate(shifts);
-  const candidates = status ? practiceShifts.filter(shift => shift.status === status) : practiceShifts;
-  if (query.trim() === '') return candidates;
-  const isMatch = createSearchMatcher(query);
-  return candidates.filter(shift => isMatch(getSearchText(shift, practices.get(shift.practiceId)?.name)));
+  // A practice's name and a month's name are each tested once per word, not once per shift.
+  const words = listSearchWords(query).map(word => ({
+    word,
+    isInPracticeName: memoize((id: string) => containsWord(practices.get(id)?.name ?? '', word)),
+  }));
+
+  return joinMonths(shifts, month => {
+    let matches = listShiftsInMonth(shifts, month);
+    if (practiceId) matches = keepMatches(matches, shift => shift.practiceId === practiceId);
+    if (status) matches = keepMatches(matches, shift => shift.status === status);
+    for (const { word, isInPracticeName } of words) {
+      if (containsWord(formatMonth(month), word)) continue;
+      matches = keepMatches(matches, shift => isInPracticeName(shift.practiceId) || hasOwnWord(shift, word));
+    }
+    return matches;
+  });
 }

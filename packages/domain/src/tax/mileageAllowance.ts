@@ -1,11 +1,11 @@
 import { sumBy } from 'es-toolkit';
 import { getTaxYearRange, type IsoDate } from '../core/dates';
 import { divideRoundingHalfUp } from '../core/money';
-import { compareStrings } from '../core/text';
 import { listRecordsInRange } from '../finance/recordsInRange';
 import type { AccountData } from '../records/accountData';
 import type { Shift } from '../records/shift';
 import { MILE_SCALE, scaleMiles } from '../shifts/amounts';
+import { compareShifts } from '../shifts/indexes';
 import { getMileageTable } from './taxRates';
 
 export function calculateMileageAllowancePence(input: { taxYear: number; annualBusinessMiles: number }): number {
@@ -24,7 +24,7 @@ export function listTaxMileageShifts(data: AccountData, taxYear: number, today: 
   return listRecordsInRange(data.shifts, getTaxYearRange(taxYear))
     .filter(shift => shift.claimTaxMileage && shift.roundTripMiles > 0)
     .filter(shift => shift.status !== 'draft' && !shift.cancelled && shift.date <= today)
-    .sort((left, right) => compareStrings(left.date, right.date) || compareStrings(left.start, right.start));
+    .sort(compareShifts);
 }
 
 export function sumShiftMiles(shifts: readonly Shift[]): number {
