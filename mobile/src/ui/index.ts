@@ -15,6 +15,7 @@ export { SearchToggle } from './forms/SearchToggle';
 export { SelectRow } from './forms/SelectRow';
 export { SwitchRow } from './forms/SwitchRow';
 export { TimeInput } from './forms/TimeInput';
+export { useLastDefined } from './forms/useLastDefined';
 export { useFormField, useRecordForm, useSchemaForm, type SchemaForm } from './forms/useSchemaForm';
 export { Icon } from './Icon';
 export { IconButton } from './IconButton';

@@ -25,6 +25,7 @@ import {
   RowGroup,
   useFeedback,
   useFormField,
+  useLastDefined,
   useRecordForm,
 } from '../../ui';
 import { CategoryFields } from './CategoryFields';
@@ -37,10 +38,7 @@ export function ExpenseEditorScreen({ route }: ScreenProps<'ExpenseEditor'>) {
 }
 
 function ExpenseLookup({ expenseId }: { expenseId: string | undefined }) {
-  const savedExpense = useRecords(data => (expenseId ? data.expenses.get(expenseId) : undefined));
-  // A deleted expense stays on screen while the page closes.
-  const [openedExpense] = useState(savedExpense);
-  const expense = savedExpense ?? openedExpense;
+  const expense = useLastDefined(useRecords(data => data.expenses.get(expenseId ?? '')));
   return expenseId && !expense ? <NotFoundPage recordName="Expense" /> : <ExpenseForm expense={expense} />;
 }
 

@@ -18,15 +18,21 @@ import {
   FormTextField,
   ListRow,
   NotFoundPage,
+  Notice,
   Page,
   RowGroup,
   Text,
   useFeedback,
+  useLastDefined,
   useSchemaForm,
 } from '../../ui';
 import { useInvoiceSharing } from './useInvoiceSharing';
 
 const UNCHASEABLE_REASONS = { draft: 'hasn’t been sent yet', paid: 'has been paid', void: 'is void' };
+
+function describeUnchaseableInvoice({ number, status }: Invoice): string | null {
+  return status === 'sent' ? null : `${number} ${UNCHASEABLE_REASONS[status]}.`;
+}
 
 function ReminderForm({ invoice }: { invoice: Invoice }) {
   const navigation = useAppNavigation();
@@ -36,6 +42,7 @@ function ReminderForm({ invoice }: { invoice: Invoice }) {
   const practiceName = useRecords(data => getInvoicePracticeName(data.practices, invoice));
   const form = useSchemaForm(reminderFormSchema, createReminderMessage(invoice, useToday()));
   const leaveScreen = useDiscardGuard(form.formState.isDirty);
+  const unchaseableMessage = describeUnchaseableInvoice(invoice);
 
   async function recordChase() {
     const result = await dispatch(recordInvoiceChase, { invoiceId: invoice.id });
@@ -65,8 +72,9 @@ function ReminderForm({ invoice }: { invoice: Invoice }) {
     <Page
       title={`Chase ${invoice.number}`}
       leading="close"
-      footer={<Button label="Send reminder" icon={Send} onPress={handleSend} />}
+      footer={<Button label="Send reminder" icon={Send} disabled={unchaseableMessage !== null} onPress={handleSend} />}
     >
+      {unchaseableMessage && <Notice tone="warning" title="Nothing to chase" message={unchaseableMessage} />}
       <RowGroup>
         <ListRow
           title={`To ${practiceName}`}
@@ -86,28 +94,28 @@ function ReminderForm({ invoice }: { invoice: Invoice }) {
         multiline
         style={styles.message}
       />
-      <Button label="I chased it another way" variant="text" onPress={recordChase} />
+      {!unchaseableMessage && <Button label="I chased it another way" variant="text" onPress={recordChase} />}
+    </Page>
+  );
+}
+
+function ChasePage({ invoice }: { invoice: Invoice }) {
+  const { openInvoice } = useRecordNavigation();
+  const unchaseableMessage = describeUnchaseableInvoice(invoice);
+  const lastChaseableInvoice = useLastDefined(unchaseableMessage ? undefined : invoice);
+  if (!unchaseableMessage || lastChaseableInvoice) return <ReminderForm invoice={invoice} />;
+  return (
+    <Page title={`Chase ${invoice.number}`} leading="close">
+      <EmptyState icon={BellOff} tone="neutral" title="Nothing to chase" message={unchaseableMessage}>
+        <Button label="Open invoice" variant="secondary" onPress={() => openInvoice(invoice.id, { replace: true })} />
+      </EmptyState>
     </Page>
   );
 }
 
 export function ChaseInvoiceScreen({ route }: ScreenProps<'ChaseInvoice'>) {
-  const { openInvoice } = useRecordNavigation();
   const invoice = useRecords(data => data.invoices.get(route.params.invoiceId));
-  if (!invoice) return <NotFoundPage recordName="Invoice" />;
-  if (invoice.status === 'sent') return <ReminderForm invoice={invoice} />;
-  return (
-    <Page title={`Chase ${invoice.number}`} leading="close">
-      <EmptyState
-        icon={BellOff}
-        tone="neutral"
-        title="Nothing to chase"
-        message={`${invoice.number} ${UNCHASEABLE_REASONS[invoice.status]}.`}
-      >
-        <Button label="Open invoice" variant="secondary" onPress={() => openInvoice(invoice.id, { replace: true })} />
-      </EmptyState>
-    </Page>
-  );
+  return invoice ? <ChasePage key={invoice.id} invoice={invoice} /> : <NotFoundPage recordName="Invoice" />;
 }
 
 const styles = StyleSheet.create({ message: { minHeight: 410 } });

@@ -397,6 +397,14 @@ describe('chasing', () => {
     expect(app.getData().invoices.get('invoice-1')?.lastChasedDate).toBeNull();
   });
 
+  it('keeps the typed reminder, but does not send it, once another device has voided the invoice', async () => {
+    const app = await renderApp({ records, path: '/chase/invoice-1' });
+    await typeText('Message', 'Dear Sam');
+    await app.pullRecord({ kind: 'invoices', record: createTestInvoice({ id: 'invoice-1', status: 'void' }) });
+    expect(screen.getByLabelText('Message')).toHaveDisplayValue('Dear Sam');
+    expect(screen.getByRole('button', { name: 'Send reminder' })).toBeDisabled();
+  });
+
   it('shows the date last chased on an invoice that is not yet due', async () => {
     const invoices = [createTestInvoice({ id: 'invoice-1', lastChasedDate: '2027-01-08' })];
     await renderApp({ records: { invoices }, path: INVOICE_PATH });

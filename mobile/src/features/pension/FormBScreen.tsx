@@ -1,15 +1,22 @@
-import { findFormB } from '@locumfolio/domain';
+import { findFormB, type IsoMonth } from '@locumfolio/domain';
 import FileText from 'lucide-react-native/icons/file-text';
+import { useState } from 'react';
 import { useAppNavigation, type ScreenProps } from '../../navigation';
 import { useAccountData } from '../../store';
-import { Button, EmptyState, Page } from '../../ui';
+import { Button, EmptyState, Page, useLastDefined } from '../../ui';
 import { OpenFormB } from './OpenFormB';
 import { SubmittedFormB } from './SubmittedFormB';
 
-export function FormBScreen({ route }: ScreenProps<'FormB'>) {
+function MonthFormB({ month }: { month: IsoMonth }) {
   const navigation = useAppNavigation();
-  const formB = findFormB(useAccountData(), route.params.month);
+  const formB = findFormB(useAccountData(), month);
+  const isOpen = formB?.status === 'open';
+  const lastOpenFormB = useLastDefined(isOpen ? formB : undefined);
+  const [isDirty, setIsDirty] = useState(false);
 
+  if (lastOpenFormB && (isOpen || isDirty)) {
+    return <OpenFormB formB={lastOpenFormB} isOutdated={!isOpen} onDirtyChange={setIsDirty} />;
+  }
   if (!formB) {
     return (
       <Page title="Form B">
@@ -24,10 +31,9 @@ export function FormBScreen({ route }: ScreenProps<'FormB'>) {
       </Page>
     );
   }
-  // The key resets the editable reference when the membership number changes.
-  return formB.status === 'open' ? (
-    <OpenFormB key={formB.paymentReference} formB={formB} />
-  ) : (
-    <SubmittedFormB formB={formB} />
-  );
+  return <SubmittedFormB formB={formB} />;
+}
+
+export function FormBScreen({ route: { params } }: ScreenProps<'FormB'>) {
+  return <MonthFormB key={params.month} month={params.month} />;
 }

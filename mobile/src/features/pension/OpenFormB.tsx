@@ -1,21 +1,32 @@
 import { formatMonth, formBDetailsSchema, getMonth, reopenFormB, submitFormB, type FormB } from '@locumfolio/domain';
+import { useEffect } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useDiscardGuard } from '../../navigation';
 import { useDispatch, useToday } from '../../store';
-import { Button, FormTextField, useFeedback, useSchemaForm } from '../../ui';
+import { Button, FormTextField, Notice, useFeedback, useRecordForm } from '../../ui';
 import { FormBPage } from './FormBPage';
 
-export function OpenFormB({ formB }: { formB: FormB }) {
+interface Props {
+  formB: FormB;
+  /** True once another device has submitted the form or removed its last row. */
+  isOutdated: boolean;
+  /** An outdated form stays on screen until this is called with false. */
+  onDirtyChange: (isDirty: boolean) => void;
+}
+
+export function OpenFormB({ formB, isOutdated, onDirtyChange }: Props) {
   const { month } = formB;
   const today = useToday();
   const dispatch = useDispatch();
   const { showToast, requestConfirmation } = useFeedback();
-  const form = useSchemaForm(formBDetailsSchema, {
+  const form = useRecordForm(formBDetailsSchema, {
     additionalContributionsPence: '',
     paymentReference: formB.paymentReference,
   });
   const typedValues = useWatch({ control: form.control });
-  useDiscardGuard(form.formState.isDirty);
+  const { isDirty } = form.formState;
+  useDiscardGuard(isDirty);
+  useEffect(() => onDirtyChange(isDirty), [isDirty, onDirtyChange]);
 
   function confirmEarlySubmission() {
     return requestConfirmation({
@@ -29,6 +40,7 @@ export function OpenFormB({ formB }: { formB: FormB }) {
     if (month >= getMonth(today) && !(await confirmEarlySubmission())) return;
     const result = await dispatch(submitFormB, { month, ...details }, form);
     if (!result.ok) return;
+    onDirtyChange(false);
     showToast({
       message: 'Form B marked as submitted',
       action: { label: 'Undo', onPress: () => void dispatch(reopenFormB, { month }) },
@@ -44,7 +56,24 @@ export function OpenFormB({ formB }: { formB: FormB }) {
   };
 
   return (
-    <FormBPage formB={editedFormB} nextStep={<Button label="Mark submitted" onPress={handleSubmit} />}>
+    <FormBPage
+      formB={editedFormB}
+      nextStep={<Button label="Mark submitted" disabled={isOutdated} onPress={handleSubmit} />}
+    >
+      {isOutdated && (
+        <Notice
+          tone="warning"
+          title="This form was changed on another device"
+          message="It’s no longer open, so what you’ve entered here hasn’t been saved."
+        >
+          <Button
+            label="Discard and show the latest"
+            variant="secondary"
+            size="small"
+            onPress={() => onDirtyChange(false)}
+          />
+        </Notice>
+      )}
       <FormTextField
         form={form}
         name="additionalContributionsPence"

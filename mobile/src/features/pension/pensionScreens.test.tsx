@@ -99,6 +99,30 @@ describe('Form B', () => {
     expect(app.getData().pensionSubmissions.get('2026-12')?.paymentReference).toBe('12345678LOCDEC2026');
   });
 
+  it('shows the submitted form after submitting typed details', async () => {
+    await renderAccount(openData, FORM_B_PATH);
+    await typeText('Additional contributions', '50');
+    await pressButton('Mark submitted');
+    expect(screen.getByRole('button', { name: 'Mark paid' })).toBeOnTheScreen();
+  });
+
+  it('keeps typed contributions when another device changes the membership number', async () => {
+    const app = await renderAccount(openData, FORM_B_PATH);
+    await typeText('Additional contributions', '50');
+    await app.pullRecord({ kind: 'profile', record: { ...openData.profile, pensionMembershipNumber: '87654321' } });
+    expect(screen.getByLabelText('Additional contributions')).toHaveDisplayValue('50');
+    expect(screen.getByLabelText('Payment reference')).toHaveDisplayValue('87654321LOCDEC26');
+  });
+
+  it('keeps typed contributions until they are discarded when another device submits the form', async () => {
+    const app = await renderAccount(openData, FORM_B_PATH);
+    await typeText('Additional contributions', '50');
+    await app.pullRecord({ kind: 'pensionSubmissions', record: submittedData.pensionSubmissions.get('2026-12')! });
+    expect(screen.getByLabelText('Additional contributions')).toHaveDisplayValue('50');
+    await pressButton('Discard and show the latest');
+    expect(screen.getByRole('button', { name: 'Mark paid' })).toBeOnTheScreen();
+  });
+
   it('undoes a submission', async () => {
     const app = await renderAccount(openData, FORM_B_PATH);
     await pressButton('Mark submitted');

@@ -18,6 +18,7 @@ import {
   Text,
   useFeedback,
   useFormField,
+  useLastDefined,
   useRecordForm,
 } from '../../ui';
 
@@ -141,9 +142,12 @@ function PracticeForm({ practice, newPracticeId }: { practice?: Practice; newPra
   );
 }
 
+function SavedPractice({ practiceId }: { practiceId: string }) {
+  const practice = useLastDefined(useRecords(data => data.practices.get(practiceId)));
+  return practice ? <PracticeForm practice={practice} /> : <NotFoundPage recordName="Practice" />;
+}
+
 export function PracticeEditorScreen({ route: { params } }: ScreenProps<'PracticeEditor'>) {
-  const practiceId = params?.practiceId;
-  const practice = useRecords(data => data.practices.get(practiceId ?? ''));
-  if (practiceId && !practice) return <NotFoundPage recordName="Practice" />;
-  return <PracticeForm key={practiceId} practice={practice} newPracticeId={params?.newPracticeId} />;
+  if (params?.practiceId) return <SavedPractice key={params.practiceId} practiceId={params.practiceId} />;
+  return <PracticeForm newPracticeId={params?.newPracticeId} />;
 }

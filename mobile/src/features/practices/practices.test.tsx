@@ -71,6 +71,14 @@ describe('the practice editor', () => {
     });
   });
 
+  it('saves what the user typed after another device deleted the practice', async () => {
+    const app = await renderApp({ path: EDITOR_PATH });
+    await typeText('Payment terms', '14');
+    await app.pullRecord({ kind: 'practices', record: createTestPractice({ deleted: true }) });
+    await pressButton('Save practice');
+    expect(app.getData().practices.get(TEST_PRACTICE_ID)).toMatchObject({ paymentTermsDays: 14 });
+  });
+
   it('saves the invoicing terms', async () => {
     const app = await renderApp({ path: EDITOR_PATH });
     await typeText('Payment terms', '14');

@@ -3,14 +3,14 @@ import {
   createShiftFormValues,
   dateInput,
   duplicateShiftFormValues,
-  isShiftReadOnly,
+  isShiftEditable,
   listActivePractices,
   type IsoDate,
 } from '@locumfolio/domain';
 import { useState } from 'react';
 import type { ScreenProps } from '../../navigation';
 import { useAccountData, useGetAccountData, useRecords, useToday } from '../../store';
-import { NotFoundPage } from '../../ui';
+import { NotFoundPage, useLastDefined } from '../../ui';
 import { PracticeStep } from './editor/PracticeStep';
 import { ShiftForm } from './editor/ShiftForm';
 import { ShiftDetails } from './ShiftDetails';
@@ -28,11 +28,10 @@ function NewShift({ date, initialPracticeId }: { date: IsoDate; initialPracticeI
 
 function SavedShift({ shiftId }: { shiftId: string }) {
   const data = useAccountData();
-  // A deleted shift stays on screen while the page closes, and a deletion elsewhere does not discard the form.
-  const [openedShift] = useState(data.shifts.get(shiftId));
-  const shift = data.shifts.get(shiftId) ?? openedShift;
+  const shift = useLastDefined(data.shifts.get(shiftId));
+  const lastEditableShift = useLastDefined(shift && isShiftEditable(shift) ? shift : undefined);
   if (!shift) return <NotFoundPage recordName="Shift" />;
-  if (isShiftReadOnly(shift) || shift.cancelled) return <ShiftDetails shift={shift} />;
+  if (!lastEditableShift) return <ShiftDetails shift={shift} />;
   return <ShiftForm shift={shift} defaultValues={convertShiftToFormValues(data, shift)} />;
 }
 

@@ -241,6 +241,12 @@ describe('a shift that another device changes while its form is open', () => {
     return { ...app, pullShift };
   }
 
+  function pullInvoice(app: Awaited<ReturnType<typeof openSyncedShift>>) {
+    const invoice = createTestInvoice({ shiftIds: ['shift-1'] });
+    app.server.writeAsAdmin([{ kind: 'invoices', record: invoice }]);
+    return app.pullShift({ status: 'invoiced', invoiceId: invoice.id });
+  }
+
   it('keeps the other device’s changes to untouched fields', async () => {
     const app = await openSyncedShift();
     await typeText('Notes', 'Room 4');
@@ -274,6 +280,34 @@ describe('a shift that another device changes while its form is open', () => {
     await app.pullShift({ extras: [report] });
     await pressButton('Save shift');
     expect(app.listShifts()).toMatchObject([{ extras: [{ description: 'Report', amountPence: 3000 }] }]);
+  });
+
+  it('keeps what the user typed when the shift is invoiced, and says why it cannot be saved', async () => {
+    const app = await openSyncedShift();
+    await typeText('Notes', 'Room 4');
+    await pullInvoice(app);
+    expect(screen.getByLabelText('Notes')).toHaveDisplayValue('Room 4');
+    expect(screen.getByText('This shift is now on INV-0001')).toBeOnTheScreen();
+  });
+
+  it('saves what the user typed once the invoice has been voided', async () => {
+    const app = await openSyncedShift();
+    await typeText('Notes', 'Room 4');
+    await pullInvoice(app);
+    await pressButton('View INV-0001');
+    await pressMenuItem(/^Void$/);
+    await pressButton('Void invoice');
+    await pressButton('Back');
+    await pressButton('Save shift');
+    expect(app.listShifts()).toMatchObject([{ notes: 'Room 4', status: 'logged' }]);
+  });
+
+  it('saves what the user typed on a shift that was cancelled, which stays cancelled', async () => {
+    const app = await openSyncedShift();
+    await typeText('Notes', 'Room 4');
+    await app.pullShift({ cancelled: true, cancellationFeePence: 20_000 });
+    await pressButton('Save shift');
+    expect(app.listShifts()).toMatchObject([{ notes: 'Room 4', cancelled: true, cancellationFeePence: 20_000 }]);
   });
 
   it('still asks before discarding what the user typed', async () => {

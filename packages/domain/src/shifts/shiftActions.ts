@@ -10,6 +10,11 @@ export function isShiftReadOnly(shift: Shift): boolean {
   return shift.status === 'invoiced' || shift.status === 'paid';
 }
 
+/** A cancelled shift is reinstated before it is edited. */
+export function isShiftEditable(shift: Shift): boolean {
+  return !isShiftReadOnly(shift) && !shift.cancelled;
+}
+
 function changeEditableShift<Value>(
   data: AccountData,
   shiftId: string,

@@ -9,13 +9,14 @@ import {
 } from '@locumfolio/domain';
 import { useDiscardGuard } from '../../../navigation';
 import { useDispatch, useGetAccountData } from '../../../store';
-import { FormTextField, Notice, Page, useFeedback } from '../../../ui';
+import { FormTextField, Page, useFeedback } from '../../../ui';
 import { ShiftMenu } from '../ShiftMenu';
 import { ClockChangeQuestion } from './ClockChangeQuestion';
 import { PayFields } from './PayFields';
 import { PracticeField } from './PracticeField';
 import { ScheduleFields } from './ScheduleFields';
 import { ShiftFormFooter } from './ShiftFormFooter';
+import { ShiftStatusNotice } from './ShiftStatusNotice';
 import { useShiftForm } from './useShiftForm';
 
 const MAX_LISTED_WARNINGS = 3;
@@ -68,7 +69,7 @@ export function ShiftForm({ shift, defaultValues }: { shift?: Shift; defaultValu
       action={shift && <ShiftMenu shift={shift} hasUnsavedChanges={isDirty} onDone={() => leaveScreen()} />}
       footer={<ShiftFormFooter values={values} onSave={handleSave} />}
     >
-      {shift?.status === 'draft' && <Notice tone="info" message="This is a draft. Saving it confirms the shift." />}
+      {shift && <ShiftStatusNotice shift={shift} />}
       <PracticeField {...state} />
       <ScheduleFields {...state} />
       <ClockChangeQuestion {...state} />
