@@ -59,6 +59,37 @@ describe('shifts on the free plan', () => {
 
     expect(findExceededPlanLimit(createFreeAccount({ shifts }), { shifts: editedShifts })).toBeNull();
   });
+
+  describe('moving a shift from February', () => {
+    function moveShift(counts: { januaryCount: number; februaryCount: number }, date: string) {
+      const shift = createTestShift({ date: '2027-02-01' });
+      const shifts = [
+        shift,
+        ...createShifts(counts.januaryCount, { date: '2027-01-04' }),
+        ...createShifts(counts.februaryCount - 1, { date: '2027-02-01' }),
+      ];
+      return findExceededPlanLimit(createFreeAccount({ shifts }), { shifts: [{ ...shift, date }] });
+    }
+
+    it('is refused when January is full', () => {
+      expect(moveShift({ januaryCount: 10, februaryCount: 10 }, '2027-01-31')).toMatchObject({
+        limit: 'shiftsPerMonth',
+        message: expect.stringContaining('January 2027'),
+      });
+    });
+
+    it('is allowed when it becomes January’s 10th', () => {
+      expect(moveShift({ januaryCount: 9, februaryCount: 1 }, '2027-01-31')).toBeNull();
+    });
+
+    it('is allowed within a full February', () => {
+      expect(moveShift({ januaryCount: 0, februaryCount: 10 }, '2027-02-02')).toBeNull();
+    });
+
+    it('is allowed when a downgrade left February over the limit', () => {
+      expect(moveShift({ januaryCount: 25, februaryCount: 11 }, '2027-01-31')).toBeNull();
+    });
+  });
 });
 
 describe('invoices on the free plan', () => {

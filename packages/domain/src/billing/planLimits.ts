@@ -1,6 +1,7 @@
+import { uniq } from 'es-toolkit';
 import type { ActionError, PlanLimit } from '../actions/action';
 import { formatMonth, getMonth, type IsoMonth } from '../core/dates';
-import type { AccountData, ChangeSet } from '../records/accountData';
+import { applyChanges, type AccountData, type ChangeSet } from '../records/accountData';
 import type { Shift } from '../records/shift';
 
 export const FREE_SHIFTS_PER_MONTH = 10;
@@ -13,27 +14,44 @@ function listCreatedRecords<Item extends { id: string; deleted: boolean }>(
   return changedRecords.filter(record => !record.deleted && !collection.has(record.id));
 }
 
-/** Counts every shift dated in `month`, drafts included. */
-function countShiftsInMonth(shifts: Iterable<Shift>, month: IsoMonth): number {
-  return [...shifts].filter(shift => getMonth(shift.date) === month).length;
+/** Every shift dated in `month` counts, drafts included. */
+function isMonthOverLimit(shifts: AccountData['shifts'], month: IsoMonth): boolean {
+  return [...shifts.values()].filter(shift => getMonth(shift.date) === month).length > FREE_SHIFTS_PER_MONTH;
+}
+
+/**
+ * True for a new shift, and for one that moves to another month. A shift that leaves a month already over the limit,
+ * as after a downgrade, is exempt: its date must stay editable, and moving it adds nothing beyond the allowance.
+ */
+function isAddedToMonth(shifts: AccountData['shifts'], shift: Shift): boolean {
+  if (shift.deleted) return false;
+  const previousShift = shifts.get(shift.id);
+  if (!previousShift) return true;
+  const previousMonth = getMonth(previousShift.date);
+  return previousMonth !== getMonth(shift.date) && !isMonthOverLimit(shifts, previousMonth);
+}
+
+function findExceededMonth(data: AccountData, changedShifts: readonly Shift[] = []): IsoMonth | undefined {
+  const addedShifts = changedShifts.filter(shift => isAddedToMonth(data.shifts, shift));
+  if (addedShifts.length === 0) return undefined;
+  const { shifts } = applyChanges(data, { shifts: changedShifts });
+  return uniq(addedShifts.map(shift => getMonth(shift.date))).find(month => isMonthOverLimit(shifts, month));
 }
 
 function createLimitError(limit: PlanLimit, message: string): ActionError {
   return { kind: 'limitReached', limit, message };
 }
 
-/** Returns the free plan's limit that `changes` would exceed. Only new records count, so existing ones stay editable. */
+/** Returns the free plan's limit that `changes` would exceed. Records already beyond a limit stay editable. */
 export function findExceededPlanLimit(data: AccountData, changes: ChangeSet): ActionError | null {
   if (data.profile.entitlement === 'pro') return null;
 
-  const createdShifts = listCreatedRecords(data.shifts, changes.shifts);
-  for (const month of new Set(createdShifts.map(shift => getMonth(shift.date)))) {
-    if (countShiftsInMonth([...data.shifts.values(), ...createdShifts], month) > FREE_SHIFTS_PER_MONTH) {
-      return createLimitError(
-        'shiftsPerMonth',
-        `The free plan covers ${FREE_SHIFTS_PER_MONTH} shifts a month, and this would take ${formatMonth(month)} over that.`,
-      );
-    }
+  const exceededMonth = findExceededMonth(data, changes.shifts);
+  if (exceededMonth) {
+    return createLimitError(
+      'shiftsPerMonth',
+      `The free plan covers ${FREE_SHIFTS_PER_MONTH} shifts a month, and this would take ${formatMonth(exceededMonth)} over that.`,
+    );
   }
 
   const createdInvoiceCount = listCreatedRecords(data.invoices, changes.invoices).length;
