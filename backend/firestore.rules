@@ -88,10 +88,10 @@ service cloud.firestore {
 
       match /expenses/{id} {
         allow read: if isActiveOwner();
-        // A tombstone needs no entitlement, so that deleting a refused import clears it from the outbox.
+        // A tombstone needs Pro too: an update can restore any stored import, so that Undo works after a downgrade.
         allow create: if isOwnedPushedRecord(id)
           && isExpense(request.resource.data)
-          && (request.resource.data.source == 'manual' || request.resource.data.deleted || isPro());
+          && (request.resource.data.source == 'manual' || isPro());
         allow update: if isOwnedPushedRecord(id)
           && isExpense(request.resource.data)
           && (request.resource.data.source == 'manual' || resource.data.source == 'statement' || isPro());

@@ -136,11 +136,20 @@ describe('a statement expense', () => {
 
   it('cannot be created without Pro', () => assertFails(pushStatementExpense()));
 
-  it('can be created as a tombstone without Pro', () => assertSucceeds(pushStatementExpense({ deleted: true })));
+  it('cannot be created as a tombstone without Pro', () => assertFails(pushStatementExpense({ deleted: true })));
 
-  it('cannot replace a manual expense without Pro', async () => {
-    await harness.storeRecord('expenses', { source: 'manual' });
-    await assertFails(pushStatementExpense());
+  it.each([
+    { wasDeleted: false, deleted: false },
+    { wasDeleted: false, deleted: true },
+    { wasDeleted: true, deleted: false },
+  ])('cannot replace a manual expense without Pro: %j', async ({ wasDeleted, deleted }) => {
+    await harness.storeRecord('expenses', { source: 'manual', deleted: wasDeleted });
+    await assertFails(pushStatementExpense({ deleted }));
+  });
+
+  it('can be restored after Pro lapses', async () => {
+    await harness.storeRecord('expenses', { source: 'statement', deleted: true });
+    await assertSucceeds(pushStatementExpense());
   });
 
   it.each([{ amountPence: 999 }, { deleted: true }])('accepts the change %j after Pro lapses', async overrides => {

@@ -7,6 +7,7 @@ import {
   getInvoicePaidPence,
   recordCreditPayment,
   removePayments,
+  restoreExpenses,
   updateProfile,
 } from '@locumfolio/domain';
 import {
@@ -205,5 +206,43 @@ describe('a refused write', () => {
     await phone.sync();
     expect(phone.getStatus().phase).toBe('unauthenticated');
     expect(phone.engine.getSnapshot().flaggedIds.size).toBe(0);
+  });
+});
+
+describe('deleting an import after Pro lapses', () => {
+  const storedImport = createTestExpense({ source: 'statement', importHash: 'stored' });
+  const unsyncedImport = createTestExpense({ source: 'statement', importHash: 'unsynced' });
+
+  async function deleteAfterLapse(expenseIds: string[]) {
+    const { server, phone } = await openTwoDevices({ expenses: [storedImport] });
+    await phone.saveChanges({ expenses: [unsyncedImport] });
+    server.setEntitlement('free');
+    const deletedExpenses = await phone.performAction(deleteExpenses, { expenseIds });
+    await phone.sync();
+    return { server, phone, deletedExpenses };
+  }
+
+  it('leaves nothing queued for an import that the server never stored', async () => {
+    const { phone } = await deleteAfterLapse([unsyncedImport.id]);
+    expect(phone.engine.getSnapshot()).toMatchObject({ flaggedIds: new Set(), status: { pendingCount: 0 } });
+  });
+
+  it('still deletes a stored import that the same action deleted', async () => {
+    const { server } = await deleteAfterLapse([storedImport.id, unsyncedImport.id]);
+    expect(server.listRecords('expenses')).toMatchObject([{ id: storedImport.id, deleted: true }]);
+  });
+
+  it('restores a stored import on Undo', async () => {
+    const { server, phone, deletedExpenses } = await deleteAfterLapse([storedImport.id]);
+    await phone.performAction(restoreExpenses, deletedExpenses);
+    await phone.sync();
+    expect(server.listRecords('expenses')).toMatchObject([{ id: storedImport.id, deleted: false }]);
+  });
+
+  it('flags an import that the server never stored on Undo, so that it can be kept as manual', async () => {
+    const { phone, deletedExpenses } = await deleteAfterLapse([unsyncedImport.id]);
+    await phone.performAction(restoreExpenses, deletedExpenses);
+    await phone.sync();
+    expect(phone.engine.getSnapshot().flaggedIds).toEqual(new Set([unsyncedImport.id]));
   });
 });

@@ -1,7 +1,7 @@
 import { partition } from 'es-toolkit';
 import type { OutboxEntry } from '../local/localStore';
 import type { Replica } from '../local/Replica';
-import { getMetadata, getPendingRecord } from '../local/tables';
+import { getMetadata, getPendingRecord, type Tables } from '../local/tables';
 import { isSameCursor } from '../remoteStore';
 import type { ServerConnection } from '../ServerConnection';
 import type { KindedRecord } from '../syncedRecords';
@@ -55,10 +55,33 @@ async function flagEntries({ replica, actionId }: PushContext, entries: readonly
   return outcome;
 }
 
+/** True for the deletion of a record of which the server has no live version, and cannot have received one. */
+function isRedundantTombstone(tables: Tables, entry: OutboxEntry): boolean {
+  const isLiveOnServer = entry.base !== null && !entry.base.deleted;
+  return getPendingRecord(tables, entry).record.deleted && !isLiveOnServer && entry.sentVersions.length === 0;
+}
+
+/**
+ * Without Pro the server refuses even the tombstone of a new import, which the user could neither see nor fix.
+ * So a refused group is first pushed again without its redundant tombstones, and flagged only if it has none.
+ */
+async function handleRefusedGroup(context: PushContext, group: OutboxGroup): Promise<PushOutcome> {
+  let tombstones: OutboxEntry[] = [];
+  let otherEntries: OutboxEntry[] = [];
+  await context.replica.runTransaction(tables => {
+    if (getMetadata(tables).lastActionId !== context.actionId) return null;
+    const entries = group.flatMap(({ id }) => tables.outbox.get(id) ?? []);
+    [tombstones, otherEntries] = partition(entries, entry => isRedundantTombstone(tables, entry));
+    return tombstones.length === 0 ? null : { remove: { outbox: tombstones.map(entry => entry.id) } };
+  });
+  if (tombstones.length === 0) return flagEntries(context, group);
+  return otherEntries.length === 0 ? 'done' : pushGroup(context, otherEntries);
+}
+
 async function pushGroup(context: PushContext, group: OutboxGroup): Promise<PushOutcome> {
   for (const entries of splitGroup(context.replica.tables, group)) {
     const outcome = await pushEntries(context, entries);
-    if (outcome === 'refused') return flagEntries(context, group);
+    if (outcome === 'refused') return handleRefusedGroup(context, group);
     if (outcome === 'outdated') return outcome;
   }
   return 'done';

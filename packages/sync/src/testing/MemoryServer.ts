@@ -104,8 +104,7 @@ export class MemoryServer {
     if (kind === 'profile') return record.entitlement === entitlement;
     if (kind === 'expenses') {
       const stored = findRecord(this.tables, kind, record.id);
-      const isExempt = stored ? stored.source === 'statement' : record.deleted;
-      return record.source === 'manual' || entitlement === 'pro' || isExempt;
+      return record.source === 'manual' || entitlement === 'pro' || stored?.source === 'statement';
     }
     if (kind !== 'invoices') return true;
     const stored = findRecord(this.tables, kind, record.id);

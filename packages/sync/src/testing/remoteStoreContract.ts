@@ -104,7 +104,7 @@ export function describeRemoteStoreContract(createAccount: (data: AccountData) =
 
     it.each([
       ['rejected', { source: 'statement' }],
-      ['stored', { source: 'statement', deleted: true }],
+      ['rejected', { source: 'statement', deleted: true }],
       ['stored', { source: 'manual' }],
     ])('answers %s to the new import %j without Pro', async (outcome, fields) => {
       await account.setEntitlement('free');
