@@ -3,6 +3,7 @@ import { readSignInCode } from '@locumfolio/dev/mail/inboxClient';
 import { createTestPractice } from '@locumfolio/domain/testing';
 import type { Page } from '@playwright/test';
 import { getAccountDocuments } from '@locumfolio/backend/src/accounts/accountDocuments';
+import { getAuth } from 'firebase-admin/auth';
 import { getFirestore } from 'firebase-admin/firestore';
 import { createAccount, createUniqueEmail, expect, expectAccessible, signIn, test } from './support';
 
@@ -100,4 +101,20 @@ test('a second browser with an unsynced edit cannot bring a deleted account back
   await expect(otherPage.getByLabel('E-mail address')).toBeVisible();
   expect(await listLocalDatabases(otherPage, userId)).toEqual([]);
   expect((await getAccountDocuments(getFirestore(), userId).profile.get()).exists).toBe(false);
+});
+
+test('a browser that was closed while its account was deleted erases its copy when it next opens', async ({
+  page,
+  openAccount,
+}) => {
+  const { userId } = await openAccount();
+  expect(await listLocalDatabases(page, userId)).toHaveLength(1);
+  await page.goto('about:blank');
+  await getAccountDocuments(getFirestore(), userId).head.update({ deletedAt: Date.now() });
+  await getAuth().deleteUser(userId);
+
+  await page.goto('/');
+
+  await expect(page.getByLabel('E-mail address')).toBeVisible();
+  await expect.poll(() => listLocalDatabases(page, userId)).toEqual([]);
 });

@@ -4,7 +4,7 @@ import { getAuth } from 'firebase-admin/auth';
 import { getFirestore } from 'firebase-admin/firestore';
 import { onCall, type CallableFunction, type CallableOptions } from 'firebase-functions/https';
 import { onSchedule } from 'firebase-functions/scheduler';
-import { deleteAccount } from './accounts/deleteAccount';
+import { deleteAccount, deletionStatusRequestSchema, isAccountDeleted } from './accounts/deleteAccount';
 import type { BackendContext, Mailer, ObjectStore, RateLimits } from './context';
 import { runDailyMaintenance } from './maintenance/runDailyMaintenance';
 import { downloadReceipt, receiptDownloadSchema, receiptUploadSchema, uploadReceipt } from './receipts/receiptFiles';
@@ -48,6 +48,11 @@ export function createFunctions({ app, secrets = [], rateLimits, getNow = Date.n
     }),
     deleteAccount: onCall({ ...RUNTIME_OPTIONS, timeoutSeconds: 540 }, async request => {
       await deleteAccount(context, requireUserId(request));
+    }),
+    // It requires no sign-in, because a deleted user cannot get an ID token.
+    getDeletionStatus: onCall(RUNTIME_OPTIONS, async request => {
+      const { userId } = parseRequest(deletionStatusRequestSchema, request);
+      return { isDeleted: await isAccountDeleted(context, userId) };
     }),
     uploadReceipt: onCall(RUNTIME_OPTIONS, async request => {
       await uploadReceipt(context, requireUserId(request), parseRequest(receiptUploadSchema, request));

@@ -11,11 +11,18 @@ const smtpUrl = defineSecret('SMTP_URL');
 const mailFrom = defineSecret('MAIL_FROM');
 const app = initializeApp();
 
-export const { requestSignInCode, verifySignInCode, deleteAccount, uploadReceipt, downloadReceipt, dailyMaintenance } =
-  createFunctions({
-    app,
-    mailer: createSmtpMailer(() => ({ url: smtpUrl.value(), from: mailFrom.value() })),
-    objectStore: createCloudObjectStore(getStorage(app)),
-    getSignInSecret: () => signInSecret.value(),
-    secrets: [signInSecret, smtpUrl, mailFrom],
-  });
+export const {
+  requestSignInCode,
+  verifySignInCode,
+  deleteAccount,
+  getDeletionStatus,
+  uploadReceipt,
+  downloadReceipt,
+  dailyMaintenance,
+} = createFunctions({
+  app,
+  mailer: createSmtpMailer(() => ({ url: smtpUrl.value(), from: mailFrom.value() })),
+  objectStore: createCloudObjectStore(getStorage(app)),
+  getSignInSecret: () => signInSecret.value(),
+  secrets: [signInSecret, smtpUrl, mailFrom],
+});

@@ -13,17 +13,18 @@ import { createFileObjectStore } from './createFileObjectStore';
 
 const app = initializeApp();
 
-export const { requestSignInCode, verifySignInCode, deleteAccount, uploadReceipt, downloadReceipt } = createFunctions({
-  app,
-  mailer: createSmtpMailer(() => ({
-    url: `smtp://${DEV_HOST}:${getPorts(readPortOffset()).smtp}`,
-    from: 'Locumfolio <hello@locumfolio.example>',
-  })),
-  objectStore: createFileObjectStore(process.env.LOCUMFOLIO_OBJECT_DIRECTORY ?? 'objects'),
-  getSignInSecret: () => 'development-secret',
-  // Every local caller has the same IP address.
-  rateLimits: { codeRequestsPerIp: 100_000, verificationsPerIp: 100_000 },
-});
+export const { requestSignInCode, verifySignInCode, deleteAccount, getDeletionStatus, uploadReceipt, downloadReceipt } =
+  createFunctions({
+    app,
+    mailer: createSmtpMailer(() => ({
+      url: `smtp://${DEV_HOST}:${getPorts(readPortOffset()).smtp}`,
+      from: 'Locumfolio <hello@locumfolio.example>',
+    })),
+    objectStore: createFileObjectStore(process.env.LOCUMFOLIO_OBJECT_DIRECTORY ?? 'objects'),
+    getSignInSecret: () => 'development-secret',
+    // Every local caller has the same IP address.
+    rateLimits: { codeRequestsPerIp: 100_000, verificationsPerIp: 100_000 },
+  });
 
 /** Stands in for a store's purchase notification. */
 export const grantDevEntitlement = onCall({ region: FUNCTIONS_REGION }, async request => {

@@ -1,8 +1,9 @@
-import { createTestShift } from '@locumfolio/domain/testing';
+import { createTestShift, TEST_USER_ID } from '@locumfolio/domain/testing';
 import { createMemoryLocalStore } from '@locumfolio/sync/testing';
 import { act, screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 import * as financeTotals from '../../packages/domain/src/finance/totals';
+import { BackendError } from './services/BackendError';
 import { pressButton, pressControl, renderApp, typeText } from './testing';
 import { waitForTabTransition } from './testing/userActions';
 
@@ -64,6 +65,36 @@ describe('session', () => {
     const app = await renderApp({ records: { shifts: [createTestShift()] } });
     await act(async () => app.setSession(null));
     expect((await app.localStore.readAll()).shifts).toHaveLength(1);
+  });
+
+  describe('when the session has ended because the account was deleted', () => {
+    async function endSession({ isServerReachable }: { isServerReachable: boolean }) {
+      const app = await renderApp({ records: { shifts: [createTestShift()] } });
+      await app.services.receiptFiles.write(TEST_USER_ID, 'receipt.jpg', new Uint8Array(1));
+      if (!isServerReachable) {
+        jest.mocked(app.services.auth.isAccountDeleted).mockRejectedValueOnce(new BackendError('unreachable', ''));
+      }
+      app.server.deleteAccount();
+      await act(async () => app.setSession(null));
+      return app;
+    }
+
+    it('erases the local records and receipts', async () => {
+      const app = await endSession({ isServerReachable: true });
+      expect((await app.localStore.readAll()).shifts).toEqual([]);
+      expect(await app.services.receiptFiles.read(TEST_USER_ID, 'receipt.jpg')).toBeNull();
+    });
+
+    it('keeps the local records while the server cannot confirm it', async () => {
+      const app = await endSession({ isServerReachable: false });
+      expect((await app.localStore.readAll()).shifts).toHaveLength(1);
+    });
+
+    it('asks the server again on reconnecting', async () => {
+      const app = await endSession({ isServerReachable: false });
+      await act(async () => app.reconnect());
+      expect((await app.localStore.readAll()).shifts).toEqual([]);
+    });
   });
 });
 

@@ -37,6 +37,28 @@ beforeEach(async () => {
 });
 afterEach(() => backend.dispose());
 
+describe('getDeletionStatus', () => {
+  const getDeletionStatus = (id: string) => backend.callFunction('getDeletionStatus', { userId: id });
+
+  it('reports a deleted account to a caller who is not signed in', async () => {
+    await deleteAccount();
+    expect(await getDeletionStatus(userId)).toEqual({ isDeleted: true });
+  });
+
+  it('does not report an active account', async () => {
+    expect(await getDeletionStatus(userId)).toEqual({ isDeleted: false });
+  });
+
+  it('does not report an account whose head is missing, as during a restore', async () => {
+    await backend.getDocuments(userId).head.delete();
+    expect(await getDeletionStatus(userId)).toEqual({ isDeleted: false });
+  });
+
+  it('refuses a userId that is a path', async () => {
+    await expect(getDeletionStatus(`${userId}/sync/head`)).rejects.toMatchObject({ code: 'invalid-argument' });
+  });
+});
+
 describe('deleteAccount', () => {
   it('removes the documents, the files and the auth record', async () => {
     await deleteAccount();

@@ -1,6 +1,10 @@
+import { idField } from '@locumfolio/domain';
+import * as z from 'zod';
 import type { BackendContext } from '../context';
 import { getReceiptDirectory } from '../receipts/receiptFiles';
 import { getAccountDocuments, HEAD_COLLECTION, readHead } from './accountDocuments';
+
+export const deletionStatusRequestSchema = z.object({ userId: idField });
 
 /** Removes the account's documents except its head, then its files, then its auth record. Idempotent. */
 export async function eraseAccount({ auth, firestore, objectStore }: BackendContext, userId: string): Promise<void> {
@@ -24,4 +28,10 @@ export async function deleteAccount(context: BackendContext, userId: string): Pr
     await getAccountDocuments(context.firestore, userId).head.update({ deletedAt: context.getNow() });
   }
   await eraseAccount(context, userId);
+}
+
+/** False for an unknown `userId` too: devices erase their copy on true, and a restore removes every head for a time. */
+export async function isAccountDeleted({ firestore }: BackendContext, userId: string): Promise<boolean> {
+  const head = await readHead(firestore, userId);
+  return head !== undefined && head.deletedAt !== null;
 }

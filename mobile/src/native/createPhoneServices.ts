@@ -6,7 +6,7 @@ import { createConnectivity } from './createConnectivity';
 import { createNotificationService } from './createNotificationService';
 import { filePicker } from './filePicker';
 import { imagePicker } from './imagePicker';
-import { openEncryptedLocalStore } from './openEncryptedLocalStore';
+import { listEncryptedStoreUserIds, openEncryptedLocalStore } from './openEncryptedLocalStore';
 import { pdf } from './pdf';
 import { receiptFiles } from './receiptFiles';
 import { sharing } from './sharing';
@@ -17,6 +17,7 @@ const HAPTIC_TYPES = { selection: 'selection', success: 'notificationSuccess', e
 export function createPhoneServices(): Omit<Services, 'auth' | 'createRemoteStore' | 'receiptApi' | 'billing'> {
   return {
     openLocalStore: openEncryptedLocalStore,
+    listLocalUserIds: listEncryptedStoreUserIds,
     receiptFiles,
     calendar,
     notifications: createNotificationService(),

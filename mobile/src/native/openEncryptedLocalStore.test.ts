@@ -1,5 +1,5 @@
 import { createMemoryLocalStore } from '@locumfolio/sync/testing';
-import { openEncryptedLocalStore } from './openEncryptedLocalStore';
+import { listEncryptedStoreUserIds, openEncryptedLocalStore } from './openEncryptedLocalStore';
 import { openSqliteLocalStore } from './sqliteLocalStore';
 import { memoryFileSystem } from './testing/memoryFileSystem';
 import { memoryKeychain } from './testing/memoryKeychain';
@@ -70,4 +70,11 @@ it.each([
   await store.close({ erase });
 
   expect(memoryKeychain.items.size).toBe(expectedItemCount);
+});
+
+it('lists the accounts whose stores have not been erased', async () => {
+  await (await openEncryptedLocalStore('user-1')).close();
+  await (await openEncryptedLocalStore('user-2')).close({ erase: true });
+
+  expect(await listEncryptedStoreUserIds()).toEqual(['user-1']);
 });

@@ -6,13 +6,14 @@ import { protectBankDetails } from './protectBankDetails';
 import { openSqliteLocalStore } from './sqliteLocalStore';
 
 const ENCRYPTION_KEY_BYTES = 32;
+const KEYCHAIN_KEY_PREFIX = 'database-key.';
 
 /** Installed by react-native-get-random-values. */
 declare const crypto: { getRandomValues(bytes: Uint8Array): Uint8Array };
 
 /** Opens the account's database with a random SQLCipher key that only this device's keychain holds. */
 export async function openEncryptedLocalStore(userId: string): Promise<LocalStore> {
-  const keychainKey = `database-key.${userId}`;
+  const keychainKey = KEYCHAIN_KEY_PREFIX + userId;
   const directory = getAccountDirectory(userId, 'database');
 
   let encryptionKey = await keychain.getItem(keychainKey);
@@ -34,4 +35,9 @@ export async function openEncryptedLocalStore(userId: string): Promise<LocalStor
       await keychain.removeItem(keychainKey);
     },
   };
+}
+
+export async function listEncryptedStoreUserIds(): Promise<string[]> {
+  const keys = await keychain.listKeys(KEYCHAIN_KEY_PREFIX);
+  return keys.map(key => key.slice(KEYCHAIN_KEY_PREFIX.length));
 }

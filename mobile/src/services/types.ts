@@ -16,6 +16,8 @@ export interface AuthService {
   verifySignInCode(email: string, code: string): Promise<void>;
   signOut(): Promise<void>;
   deleteAccount(): Promise<void>;
+  /** Needs no session. */
+  isAccountDeleted(userId: string): Promise<boolean>;
 }
 
 export type PurchaseOutcome = Entitlement | 'cancelled' | 'failed';
@@ -144,6 +146,8 @@ export interface AppUpdates {
 export interface Services {
   auth: AuthService;
   openLocalStore(userId: string): Promise<LocalStore>;
+  /** Lists the accounts that have a local store on this device. */
+  listLocalUserIds(): Promise<string[]>;
   createRemoteStore(userId: string): RemoteStore;
   receiptApi: ReceiptApi;
   receiptFiles: ReceiptFiles;

@@ -3,6 +3,7 @@ import { Linking } from 'react-native';
 import { createStore, type StoreApi } from 'zustand';
 import type { Services, Session, Unsubscribe } from '../services/types';
 import { openAccount, type Account } from './accountStore';
+import { eraseDeletedAccounts } from './eraseDeletedAccounts';
 
 export type SessionStage =
   | { name: 'loading' }
@@ -12,7 +13,7 @@ export type SessionStage =
 
 export interface SessionState {
   stage: SessionStage;
-  /** Follows the auth session. Losing it closes the account but keeps its local database. */
+  /** Follows the auth session. Losing it closes the account but keeps its local database, unless the account was deleted. */
   subscribeToAuth: () => Unsubscribe;
   /** Erases the account from this device, then ends the auth session. */
   signOut: () => Promise<void>;
@@ -23,6 +24,7 @@ export interface SessionState {
 export function createSessionStore(services: Services): StoreApi<SessionState> {
   // Transitions run one at a time, so one account is fully closed before the next opens.
   const mutex = new Mutex();
+  const erasureMutex = new Mutex();
   let account: Account | null = null;
   let isLaunchUrlClaimed = false;
 
@@ -30,6 +32,17 @@ export function createSessionStore(services: Services): StoreApi<SessionState> {
     if (isLaunchUrlClaimed) return null;
     isLaunchUrlClaimed = true;
     return Linking.getInitialURL();
+  }
+
+  async function checkClosedAccounts() {
+    await erasureMutex.acquire();
+    try {
+      await eraseDeletedAccounts(services, () => account?.session.userId);
+    } catch (error) {
+      console.error('Erasing deleted accounts failed', error);
+    } finally {
+      erasureMutex.release();
+    }
   }
 
   return createStore<SessionState>(set => {
@@ -74,9 +87,21 @@ export function createSessionStore(services: Services): StoreApi<SessionState> {
     }
 
     function subscribeToAuth() {
-      const unsubscribe = services.auth.onSessionChange(session => void switchSession(session));
+      let isSessionKnown = false;
+
+      async function handleSessionChange(session: Session | null) {
+        await switchSession(session);
+        isSessionKnown = true;
+        await checkClosedAccounts();
+      }
+
+      const unsubscribeFromAuth = services.auth.onSessionChange(session => void handleSessionChange(session));
+      const unsubscribeFromConnectivity = services.connectivity.onChange(isOnline => {
+        if (isOnline && isSessionKnown) void checkClosedAccounts();
+      });
       return () => {
-        unsubscribe();
+        unsubscribeFromAuth();
+        unsubscribeFromConnectivity();
         void switchSession(null);
       };
     }

@@ -27,8 +27,10 @@ export function createTestServices(data: AccountData, overrides: ServiceOverride
       verifySignInCode: jest.fn(async () => setSession(accountSession)),
       signOut: jest.fn(async () => setSession(null)),
       deleteAccount: jest.fn(async () => server.deleteAccount()),
+      isAccountDeleted: jest.fn(async () => server.head.deletedAt !== null),
     },
     openLocalStore: async () => localStore,
+    listLocalUserIds: async () => ((await localStore.readAll()).profile ?? []).map(profile => profile.id),
     createRemoteStore: () => server.createRemoteStore(),
     receiptApi: { upload: jest.fn(async () => {}), download: jest.fn(async () => null) },
     receiptFiles: {

@@ -3,7 +3,7 @@ import { connectivity } from './connectivity';
 import { createAppUpdates } from './createAppUpdates';
 import { filePicker } from './filePicker';
 import { imagePicker } from './imagePicker';
-import { openIndexedDbLocalStore } from './indexedDbLocalStore';
+import { listIndexedDbUserIds, openIndexedDbLocalStore } from './indexedDbLocalStore';
 import { pdf } from './pdf';
 import { receiptFiles } from './receiptFiles';
 import { sharing } from './sharing';
@@ -16,6 +16,7 @@ export function createBrowserServices(): Omit<Services, 'auth' | 'createRemoteSt
       void navigator.storage?.persist?.();
       return openIndexedDbLocalStore(userId);
     },
+    listLocalUserIds: listIndexedDbUserIds,
     receiptFiles,
     calendar: null,
     notifications: null,

@@ -1,6 +1,7 @@
 import { TABLE_NAMES, type LocalRows, type LocalStore, type LocalWrite } from '@locumfolio/sync';
 import { deleteDB, openDB, type IDBPDatabase } from 'idb';
 
+const DATABASE_NAME_PREFIX = 'locumfolio-account-';
 /** The version of the object stores. Record formats are versioned separately, by `SCHEMA_VERSION`. */
 const DATABASE_VERSION = 1;
 const COUNTER_STORE = 'counters';
@@ -53,7 +54,7 @@ async function writeRows(database: IDBPDatabase, { write, writeCount }: WriteMes
  * arrive after the lock has passed on, so the stored write count is what tells a tab that it is behind.
  */
 export async function openIndexedDbLocalStore(userId: string): Promise<LocalStore> {
-  const name = `locumfolio-account-${userId}`;
+  const name = DATABASE_NAME_PREFIX + userId;
   const database = await openDB(name, DATABASE_VERSION, {
     upgrade(newDatabase) {
       for (const table of TABLE_NAMES) newDatabase.createObjectStore(table, { keyPath: 'id' });
@@ -104,4 +105,11 @@ export async function openIndexedDbLocalStore(userId: string): Promise<LocalStor
       },
     },
   };
+}
+
+export async function listIndexedDbUserIds(): Promise<string[]> {
+  const databases = await indexedDB.databases();
+  return databases.flatMap(({ name }) =>
+    name?.startsWith(DATABASE_NAME_PREFIX) ? name.slice(DATABASE_NAME_PREFIX.length) : [],
+  );
 }

@@ -19,5 +19,10 @@ export function createAuthService({ auth, functions }: FirebaseClients): AuthSer
       }),
     signOut: () => signOut(auth),
     deleteAccount: () => runRequest(DELETION_TIMEOUT_MS, () => callFunction(functions, 'deleteAccount', null)),
+    isAccountDeleted: userId =>
+      runRequest(DELETION_TIMEOUT_MS, async () => {
+        const { isDeleted } = await callFunction(functions, 'getDeletionStatus', { userId });
+        return isDeleted;
+      }),
   };
 }

@@ -7,6 +7,7 @@ export interface BackendApi {
   requestSignInCode: { request: { email: string }; response: void };
   verifySignInCode: { request: { email: string; code: string }; response: { customToken: string } };
   deleteAccount: { request: null; response: void };
+  getDeletionStatus: { request: { userId: string }; response: { isDeleted: boolean } };
   uploadReceipt: { request: { receiptPath: string; jpegBase64: string }; response: void };
   downloadReceipt: { request: { receiptPath: string }; response: { jpegBase64: string | null } };
 }
