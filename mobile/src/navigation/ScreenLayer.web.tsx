@@ -1,8 +1,17 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useEffect, useRef, type CSSProperties, type FocusEvent, type KeyboardEvent, type ReactNode } from 'react';
+import { useIsWide } from '../ui';
 
-const LAYER_STYLE: CSSProperties = { display: 'flex', flexDirection: 'column', flex: 1, minHeight: 0, outline: 'none' };
-// Unlike `display: none`, this keeps the sizes that FlashList has measured.
+const LAYER_STYLE: CSSProperties = {
+  display: 'flex',
+  flexDirection: 'column',
+  flex: 1,
+  minHeight: 0,
+  outline: 'none',
+  // The navigator toggles this inherited property above each tab, which would restyle every element in it.
+  pointerEvents: 'auto',
+};
+// Unlike `display: none` and `inert`, this keeps the screen's styles and layout, so showing it again costs only a paint.
 const HIDDEN_LAYER_STYLE: CSSProperties = { ...LAYER_STYLE, contentVisibility: 'hidden' };
 
 interface Props {
@@ -15,6 +24,8 @@ interface Props {
 export function ScreenLayer({ children, isDismissible, isHidden }: Props) {
   const navigation = useNavigation();
   const isFocused = useIsFocused();
+  // A stacked screen fills a narrow window, but leaves the screen beneath it in view in a wide one.
+  const isInvisible = (!useIsWide() && !isFocused) || isHidden;
   const layerRef = useRef<HTMLDivElement>(null);
   const lastFocusedRef = useRef<HTMLElement | null>(null);
 
@@ -37,9 +48,9 @@ export function ScreenLayer({ children, isDismissible, isHidden }: Props) {
   return (
     <div
       ref={layerRef}
-      inert={!isFocused}
+      inert={!isFocused && !isInvisible}
       tabIndex={-1}
-      style={isHidden ? HIDDEN_LAYER_STYLE : LAYER_STYLE}
+      style={isInvisible ? HIDDEN_LAYER_STYLE : LAYER_STYLE}
       onFocus={handleFocus}
       onKeyUpCapture={handleKeyUp}
     >

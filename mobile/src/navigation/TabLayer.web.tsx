@@ -1,22 +1,37 @@
 import { useIsFocused, useNavigationState, useRoute } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { startTransition, useEffect, useState, type ReactNode } from 'react';
 import { PausableAccount } from '../store/PausableAccount';
 import { useIsWide } from '../ui';
 import { ScreenLayer } from './ScreenLayer.web';
 
-/** Keeps a hidden tab from rendering and painting, because `freezeOnBlur` does nothing in browsers. */
+const PRELOAD_INTERVAL_MS = 200;
+
+/** Becomes true when the tab is first shown, or before that in an interruptible render, one tab after another. */
+function useIsLoaded(tabIndex: number, isHidden: boolean): boolean {
+  const [isLoaded, setIsLoaded] = useState(false);
+  if (!isLoaded && !isHidden) setIsLoaded(true);
+  useEffect(() => {
+    const timer = setTimeout(() => startTransition(() => setIsLoaded(true)), tabIndex * PRELOAD_INTERVAL_MS);
+    return () => clearTimeout(timer);
+  }, [tabIndex]);
+  return isLoaded;
+}
+
+/** Mounts a tab ahead of its first visit, and keeps it from rendering while hidden, as `freezeOnBlur` does on phones. */
 export function TabLayer({ children }: { children: ReactNode }) {
   const { key } = useRoute();
-  const isSelected = useNavigationState(state => state.routes[state.index]?.key === key);
+  const tabIndex = useNavigationState(state => state.routes.findIndex(route => route.key === key));
+  const isSelected = useNavigationState(state => state.index === tabIndex);
   const isFocused = useIsFocused();
   const isWide = useIsWide();
   // Focus arrives one commit before `isSelected`.
   const isHidden = !isFocused && !isSelected;
   // A stacked screen fills a narrow window, but leaves the tab of a wide one in view.
   const isCovered = !isFocused && !isWide;
+  const isLoaded = useIsLoaded(tabIndex, isHidden);
   return (
     <ScreenLayer isHidden={isHidden}>
-      <PausableAccount isPaused={isHidden || isCovered}>{children}</PausableAccount>
+      <PausableAccount isPaused={isHidden || isCovered}>{isLoaded && children}</PausableAccount>
     </ScreenLayer>
   );
 }

@@ -32,7 +32,13 @@ export function TabNavigator() {
         backBehavior={Platform.OS === 'web' ? 'fullHistory' : 'firstRoute'}
         tabBar={props => <TabBar {...props} />}
         screenLayout={({ children }) => <TabLayer>{children}</TabLayer>}
-        screenOptions={{ headerShown: false, freezeOnBlur: true, tabBarPosition: isWide ? 'left' : 'bottom' }}
+        screenOptions={{
+          headerShown: false,
+          freezeOnBlur: true,
+          // In browsers, `TabLayer` decides when a tab mounts.
+          lazy: Platform.OS !== 'web',
+          tabBarPosition: isWide ? 'left' : 'bottom',
+        }}
       >
         <Tab.Screen name="Home" component={HomeScreen} />
         <Tab.Screen name="Shifts" component={ShiftsScreen} />

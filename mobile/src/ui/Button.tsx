@@ -1,11 +1,14 @@
 import { radii, sizes, spacing } from '@locumfolio/theme';
 import type { LucideIcon } from 'lucide-react-native';
+import { useEffect, useState } from 'react';
 import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { useColor, useIsLargeText, usePalette, type ColorName } from './theme';
 import { Touchable } from './Touchable';
 import { usePendingAction } from './usePendingAction';
+
+const SPINNER_DELAY_MS = 200;
 
 const VARIANTS = {
   primary: { background: 'primary', foreground: 'onPrimary' },
@@ -33,6 +36,20 @@ interface Props {
   style?: StyleProp<ViewStyle>;
 }
 
+/** True once `isPending` has lasted so long that a spinner would not merely flash. */
+function useIsSlow(isPending: boolean): boolean {
+  const [isSlow, setIsSlow] = useState(false);
+  useEffect(() => {
+    if (!isPending) return;
+    const timer = setTimeout(() => setIsSlow(true), SPINNER_DELAY_MS);
+    return () => {
+      clearTimeout(timer);
+      setIsSlow(false);
+    };
+  }, [isPending]);
+  return isSlow;
+}
+
 export function Button({
   label,
   onPress,
@@ -50,16 +67,16 @@ export function Button({
   const [runAction, isPending] = usePendingAction(() => (isLoading ? undefined : onPress()));
   // Large text needs the icon's width.
   const hasIcon = !useIsLargeText();
-  const isBusy = isLoading || isPending;
+  const isSlow = useIsSlow(isPending);
   return (
     <Touchable
       aria-label={accessibilityLabel ?? label}
-      aria-busy={isBusy}
+      aria-busy={isLoading || isPending}
       disabled={disabled}
       onPress={runAction}
       style={[styles.button, styles[size], background && { backgroundColor: palette[background] }, style]}
     >
-      {isBusy ? (
+      {isLoading || isSlow ? (
         <ActivityIndicator color={foregroundColor} aria-hidden />
       ) : (
         hasIcon && icon && <Icon icon={icon} color={foreground} size={18} />

@@ -56,7 +56,12 @@ export function createStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
 export type ColorName = Exclude<keyof Palette, 'tones' | 'practices'> | 'success' | 'warning' | 'info';
 
 function getNamedColors({ tones, practices, ...colors }: Palette): Record<ColorName, string> {
-  return { ...colors, success: tones.success.foreground, warning: tones.warning.foreground, info: tones.info.foreground };
+  return {
+    ...colors,
+    success: tones.success.foreground,
+    warning: tones.warning.foreground,
+    info: tones.info.foreground,
+  };
 }
 
 const useColorStyles = createStyles(palette => mapValues(getNamedColors(palette), color => ({ color })));

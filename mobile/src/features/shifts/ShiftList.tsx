@@ -74,7 +74,11 @@ export function ShiftList({ shifts, scrollTarget, header, emptyState }: Props) {
       getItemType={getItemKind}
       stickyIndexes={header ? undefined : headingIndexes}
       scrollTarget={
-        scrollTarget && { key: scrollTarget.key, index: findDiaryStartIndex(items, scrollTarget.date), offset: HEADING_HEIGHT }
+        scrollTarget && {
+          key: scrollTarget.key,
+          index: findDiaryStartIndex(items, scrollTarget.date),
+          offset: HEADING_HEIGHT,
+        }
       }
       header={header}
       emptyState={emptyState}

@@ -15,7 +15,9 @@ export function Stack({ gap = 'md', align, justify, fill, style, ...viewProps }:
   return (
     <View
       style={[
-        gap !== 'none' && gapStyles[gap], align && alignStyles[align], justify && justifyStyles[justify],
+        gap !== 'none' && gapStyles[gap],
+        align && alignStyles[align],
+        justify && justifyStyles[justify],
         fill && styles.fill,
         style,
       ]}

@@ -37,7 +37,9 @@ export function useVirtualItems<Item>(
     (range: Range) => {
       const stickyIndex = stickyIndexes?.findLast(index => index + FIRST_ITEM_ROW <= range.startIndex);
       const stickyRows = stickyIndex === undefined ? [] : [stickyIndex + FIRST_ITEM_ROW];
-      return [...new Set([HEADER_ROW, ...stickyRows, ...defaultRangeExtractor(range)])].sort((left, right) => left - right);
+      return [...new Set([HEADER_ROW, ...stickyRows, ...defaultRangeExtractor(range)])].sort(
+        (left, right) => left - right,
+      );
     },
     [stickyIndexes],
   );
