@@ -1,5 +1,5 @@
 import { radii, shadows, spacing } from '@locumfolio/theme';
-import { Children, Fragment, isValidElement, type ReactNode } from 'react';
+import { Children, Fragment, isValidElement, memo, type ReactNode } from 'react';
 import { View, type ViewProps } from 'react-native';
 import { createStyles } from './theme';
 import { Touchable } from './Touchable';
@@ -20,9 +20,9 @@ export function Card({ variant = 'surface', onPress, style, ...viewProps }: Card
   );
 }
 
-export function Divider() {
+export const Divider = memo(function Divider() {
   return <View style={useStyles().divider} />;
-}
+});
 
 /** A card of rows with dividers between them. */
 export function RowGroup({ children }: { children: ReactNode }) {

@@ -1,4 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
+import { memo } from 'react';
 import { useColor, type ColorName } from './theme';
 
 interface Props {
@@ -8,6 +9,6 @@ interface Props {
 }
 
 /** A decorative icon. The control or row that holds it carries the label. */
-export function Icon({ icon: Glyph, color = 'text', size = 20 }: Props) {
+export const Icon = memo(function Icon({ icon: Glyph, color = 'text', size = 20 }: Props) {
   return <Glyph color={useColor(color)} size={size} strokeWidth={1.9} aria-hidden />;
-}
+});

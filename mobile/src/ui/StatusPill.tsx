@@ -1,10 +1,11 @@
 import { radii, spacing, type Tone } from '@locumfolio/theme';
 import { mapValues } from 'es-toolkit';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from './Text';
 import { createStyles } from './theme';
 
-export function StatusPill({ label, tone }: { label: string; tone: Tone }) {
+export const StatusPill = memo(function StatusPill({ label, tone }: { label: string; tone: Tone }) {
   return (
     <View style={[styles.pill, usePillStyles()[tone]]}>
       <View style={[styles.dot, useDotStyles()[tone]]} />
@@ -13,7 +14,7 @@ export function StatusPill({ label, tone }: { label: string; tone: Tone }) {
       </Text>
     </View>
   );
-}
+});
 
 const usePillStyles = createStyles(({ tones }) => mapValues(tones, tone => ({ backgroundColor: tone.container })));
 const useDotStyles = createStyles(({ tones }) => mapValues(tones, tone => ({ backgroundColor: tone.foreground })));

@@ -1,4 +1,5 @@
 import { typography, type TextVariant } from '@locumfolio/theme';
+import { memo } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
 import { useColorStyle, type ColorName } from './theme';
 
@@ -8,7 +9,7 @@ interface Props extends TextProps {
   align?: 'left' | 'center' | 'right';
 }
 
-export function Text({ variant = 'body', color = 'text', align, style, ...textProps }: Props) {
+export const Text = memo(function Text({ variant = 'body', color = 'text', align, style, ...textProps }: Props) {
   // Large variants scale less, as the platforms' own title styles do.
   const maxFontSizeMultiplier = typography[variant].fontSize >= typography.heading.fontSize ? 1.4 : 2;
   return (
@@ -18,7 +19,7 @@ export function Text({ variant = 'body', color = 'text', align, style, ...textPr
       {...textProps}
     />
   );
-}
+});
 
 const styles = StyleSheet.create(typography);
 const alignStyles = StyleSheet.create({

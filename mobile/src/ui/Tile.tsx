@@ -1,5 +1,6 @@
 import { radii, type Tone } from '@locumfolio/theme';
 import type { LucideIcon } from 'lucide-react-native';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from './Text';
 import { getPracticeColors, usePalette } from './theme';
@@ -13,7 +14,7 @@ function getTileStyle(size: number, backgroundColor: string) {
   ];
 }
 
-export function IconTile({
+export const IconTile = memo(function IconTile({
   icon: Glyph,
   tone = 'primary',
   size = DEFAULT_SIZE,
@@ -28,7 +29,7 @@ export function IconTile({
       <Glyph color={foreground} size={size / 2} strokeWidth={1.9} />
     </View>
   );
-}
+});
 
 function getInitials(name: string): string {
   const words = name
@@ -42,7 +43,7 @@ function getInitials(name: string): string {
     .toUpperCase();
 }
 
-export function PracticeAvatar({
+export const PracticeAvatar = memo(function PracticeAvatar({
   name,
   colorIndex,
   size = DEFAULT_SIZE,
@@ -63,7 +64,7 @@ export function PracticeAvatar({
       </Text>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   tile: { alignItems: 'center', justifyContent: 'center' },

@@ -4,7 +4,7 @@ import type { BottomTabNavigationProp } from '@react-navigation/bottom-tabs';
 import { useNavigation } from '@react-navigation/native';
 import Plus from 'lucide-react-native/icons/plus';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { useDeferredValue, useMemo, useState } from 'react';
+import { useMemo, useState } from 'react';
 import { useAppNavigation, type TabParams } from '../../navigation';
 import { useRecords, useToday } from '../../store';
 import {
@@ -42,7 +42,7 @@ export function DiaryPage({ params }: { params: TabParams['Shifts'] }) {
   // Null while a phone's search field is closed.
   const [typedQuery, setTypedQuery] = useState<string | null>(null);
 
-  const query = useDeferredValue(typedQuery ?? '').trim();
+  const query = typedQuery?.trim() ?? '';
   const practice = practices.get(params?.practiceId ?? '');
   const practiceId = practice?.id;
   const status = SHIFT_STATUSES.find(candidate => candidate === params?.status);

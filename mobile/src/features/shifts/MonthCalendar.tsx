@@ -1,7 +1,6 @@
 import {
   addMonths,
   formatMonth,
-  getMonth,
   groupByKey,
   listCalendarWeeks,
   summarizeMonth,
@@ -31,7 +30,7 @@ interface Props {
 /** A month grid with a marker in its practice's colour for each shift. */
 export function MonthCalendar({ month, onMonthChange, shifts, selectedDates, isMultiSelect, onPressDate }: Props) {
   const isWide = useIsWide();
-  const monthShifts = useMemo(() => shifts.filter(shift => getMonth(shift.date) === month), [shifts, month]);
+  const monthShifts = useMemo(() => shifts.filter(shift => shift.date.startsWith(month)), [shifts, month]);
   const shiftsByDate = groupByKey(monthShifts, shift => shift.date);
   return (
     <Card style={styles.card}>

@@ -1,4 +1,4 @@
-import { listShiftsByDate, type Shift } from '@locumfolio/domain';
+import { findAddedShift, type Shift } from '@locumfolio/domain';
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent } from 'react';
 import { useGetAccountData } from '../../store';
@@ -17,7 +17,7 @@ export function useAddedShiftListener(listener: (shift: Shift) => void): void {
     const unsubscribeFromFocus = navigation.addListener('focus', () => {
       const { shifts } = getData();
       if (shifts === knownShifts) return;
-      const addedShift = listShiftsByDate(shifts).find(shift => !knownShifts.has(shift.id));
+      const addedShift = findAddedShift(knownShifts, shifts);
       if (addedShift) notifyListener(addedShift);
     });
     return () => {

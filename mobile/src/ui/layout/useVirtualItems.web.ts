@@ -2,7 +2,8 @@ import { defaultRangeExtractor, useVirtualizer, type Range } from '@tanstack/rea
 import { startTransition, useCallback, useEffect, useLayoutEffect, useRef, useState, type RefObject } from 'react';
 import type { ListProps } from './listProps';
 
-const ESTIMATED_ITEM_HEIGHT = 68;
+/** A little below the usual height, because mounting too few items costs a second layout pass. */
+const ESTIMATED_ITEM_HEIGHT = 62;
 const OVERSCAN_ITEM_COUNT = 6;
 
 /** The virtualiser measures the header as its first row, so the item at `index` is in row `index + 1`. */

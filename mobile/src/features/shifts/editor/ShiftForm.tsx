@@ -3,8 +3,10 @@ import {
   formatDate,
   listShiftWarnings,
   saveShift,
+  shiftFormSchema,
   type Shift,
   type ShiftFormValues,
+  type ShiftInput,
   type ShiftWarning,
 } from '@locumfolio/domain';
 import { useDiscardGuard } from '../../../navigation';
@@ -46,21 +48,26 @@ export function ShiftForm({ shift, defaultValues }: { shift?: Shift; defaultValu
     });
   }
 
-  const handleSave = form.handleSubmit(
-    async fields => {
-      const input = { ...fields, shiftId: shift?.id };
-      const warnings = listShiftWarnings(getData(), input);
-      if (warnings.length > 0 && !(await acceptWarnings(warnings))) return;
-      const result = await dispatch(saveShift, input, form);
-      if (!result.ok) return;
-      const savedCount = result.value.length;
-      const date = formatDate(input.date, 'weekdayDayMonth');
-      showToast({ message: savedCount > 1 ? `${savedCount} shifts saved` : `Shift saved for ${date}` });
-      leaveScreen();
-    },
+  async function saveFields(fields: Omit<ShiftInput, 'shiftId'>) {
+    const input = { ...fields, shiftId: shift?.id };
+    const warnings = listShiftWarnings(getData(), input);
+    if (warnings.length > 0 && !(await acceptWarnings(warnings))) return;
+    const result = await dispatch(saveShift, input, form);
+    if (!result.ok) return;
+    const savedCount = result.value.length;
+    const date = formatDate(input.date, 'weekdayDayMonth');
+    showToast({ message: savedCount > 1 ? `${savedCount} shifts saved` : `Shift saved for ${date}` });
+    leaveScreen();
+  }
+
+  function handleSave(): Promise<void> {
+    // `handleSubmit` renders every field again even when all are valid, so it runs only to show errors.
+    const fields = shiftFormSchema.safeParse(form.getValues()).data;
+    if (fields) return saveFields(fields);
     // The field at fault may have scrolled out of view.
-    () => showToast({ message: 'Not saved yet. Check the details in red.', tone: 'neutral' }),
-  );
+    const showError = () => showToast({ message: 'Not saved yet. Check the details in red.', tone: 'neutral' });
+    return form.handleSubmit(saveFields, showError)();
+  }
 
   return (
     <Page

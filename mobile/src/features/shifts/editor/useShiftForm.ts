@@ -24,14 +24,15 @@ export function useShiftForm(defaultValues: ShiftFormValues, shift?: Shift) {
   const [initialValues] = useState(defaultValues);
   const form = useRecordForm(shiftFormSchema, shift ? defaultValues : initialValues);
   const values = form.watch();
-  const { dirtyFields, isSubmitted } = form.formState;
+  const { dirtyFields, errors, isSubmitted } = form.formState;
+  const hasShownErrors = isSubmitted || Object.keys(errors).length > 0;
   const getEditor = () => ({ data: getData(), values, shift });
 
   // An error on one field can be fixed in another, such as the end time's in the start time.
   useEffect(() => {
-    if (!isSubmitted) return;
+    if (!hasShownErrors) return;
     return form.watch(() => void form.trigger()).unsubscribe;
-  }, [form, isSubmitted]);
+  }, [form, hasShownErrors]);
 
   function applyChanges(changes: Partial<ShiftFormValues>) {
     form.setValues(changes, { shouldDirty: true });
