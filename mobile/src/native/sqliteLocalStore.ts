@@ -3,17 +3,28 @@ import { open, type DB, type SQLBatchTuple } from '@op-engineering/op-sqlite';
 
 const CREATE_TABLE = `CREATE TABLE IF NOT EXISTS json_rows (
   table_name TEXT NOT NULL, id TEXT NOT NULL, json TEXT NOT NULL, PRIMARY KEY (table_name, id))`;
-// One string per table costs one JSON.parse, where a result row per record would also cost a native object each.
-const SELECT_TABLE = 'SELECT group_concat(json) AS items FROM json_rows WHERE table_name = ?';
+/** Bounds the JSON text that is in memory at once. */
+export const ROW_IDS_PER_PAGE = 1000;
+const SELECT_LAST_ROW_ID = 'SELECT max(rowid) AS lastRowId FROM json_rows';
+// One JSON array per table costs one JSON.parse, where a result row per record would also cost a native object each.
+const PAGE_COLUMNS = TABLE_NAMES.map(
+  table => `'[' || group_concat(json) FILTER (WHERE table_name = '${table}') || ']' AS ${table}`,
+);
+// Reading in rowid order loads and decrypts each database page once. The primary key's order is random.
+const SELECT_PAGE = `SELECT ${PAGE_COLUMNS.join(', ')} FROM json_rows WHERE rowid > ? AND rowid <= ?`;
 const PUT_ROW = `INSERT INTO json_rows (table_name, id, json) VALUES (?, ?, ?)
   ON CONFLICT (table_name, id) DO UPDATE SET json = excluded.json`;
 const REMOVE_ROW = 'DELETE FROM json_rows WHERE table_name = ? AND id = ?';
 
 async function readAll(database: DB): Promise<LocalRows> {
-  const rows: Record<string, unknown> = {};
-  for (const table of TABLE_NAMES) {
-    const items = (await database.execute(SELECT_TABLE, [table])).rows[0]?.items;
-    rows[table] = typeof items === 'string' ? JSON.parse(`[${items}]`) : [];
+  const lastRowId = Number((await database.execute(SELECT_LAST_ROW_ID)).rows[0]?.lastRowId ?? 0);
+  const rows = Object.fromEntries(TABLE_NAMES.map((table): [string, unknown[]] => [table, []]));
+  for (let rowId = 0; rowId < lastRowId; rowId += ROW_IDS_PER_PAGE) {
+    const [page] = (await database.execute(SELECT_PAGE, [rowId, rowId + ROW_IDS_PER_PAGE])).rows;
+    for (const table of TABLE_NAMES) {
+      const json = page?.[table];
+      if (typeof json === 'string') rows[table]?.push(...(JSON.parse(json) as unknown[]));
+    }
   }
   return rows;
 }
