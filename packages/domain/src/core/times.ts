@@ -1,3 +1,4 @@
+import { memoize } from 'es-toolkit';
 import type { IsoDate } from './dates';
 
 /** `HH:mm`, in UK wall time. */
@@ -44,9 +45,10 @@ function getClockChangeTimestamp(year: number, monthIndex: number): number {
  * Returns the bounds of British Summer Time: 01:00 UTC on the last Sundays of March and October.
  * The rule is applied directly because Hermes's `Intl` time zone support differs between iOS and Android.
  */
-function getSummerTimeBounds(year: number): { startTimestamp: number; endTimestamp: number } {
-  return { startTimestamp: getClockChangeTimestamp(year, 2), endTimestamp: getClockChangeTimestamp(year, 9) };
-}
+const getSummerTimeBounds = memoize((year: number) => ({
+  startTimestamp: getClockChangeTimestamp(year, 2),
+  endTimestamp: getClockChangeTimestamp(year, 9),
+}));
 
 function getUkOffsetMs(timestamp: number): number {
   const { startTimestamp, endTimestamp } = getSummerTimeBounds(new Date(timestamp).getUTCFullYear());

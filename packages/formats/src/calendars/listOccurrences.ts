@@ -1,7 +1,13 @@
-import { convertToUkTime, type IsoDate } from '@locumfolio/domain';
+import { convertToUkTime, groupByKey, type IsoDate } from '@locumfolio/domain';
 import { groupBy, partition } from 'es-toolkit';
 import { expandRule, type StepCounter, type WallWindow } from './expandRule';
-import { getTimestamp, type CalendarEntry, type CalendarTime, type EventDuration } from './readEntries';
+import {
+  getEntryDuration,
+  getTimestamp,
+  type CalendarEntry,
+  type CalendarTime,
+  type EventDuration,
+} from './readEntries';
 import { DAY_MS, utcZone } from './timeZones';
 
 export interface Occurrence {
@@ -77,7 +83,7 @@ function expandSeries(
       return {
         entry,
         start: { ...start, wallMs: start.wallMs + (change?.offsetMs ?? 0) },
-        duration: duration ?? entry.getDuration(),
+        duration: duration ?? getEntryDuration(entry),
       };
     });
 }
@@ -90,24 +96,35 @@ function keepLatestVersions(entries: CalendarEntry[]): CalendarEntry[] {
   });
 }
 
+/** Lists the events that are not series: each occurs once, at its own start. */
+function listSingleOccurrences(entries: CalendarEntry[], window: WallWindow): Occurrence[] {
+  return entries
+    .filter(entry => isInWindow(entry.start, window))
+    .map(entry => ({ entry, start: entry.start, duration: getEntryDuration(entry) }));
+}
+
+function isOneOff({ isCancelled, rules, extraStarts, excludedStarts }: CalendarEntry): boolean {
+  return !isCancelled && rules.length + extraStarts.length + excludedStarts.length === 0;
+}
+
+/** Expands the entries that share one UID. */
+function expandEvent(entries: CalendarEntry[], window: WallWindow, counter: StepCounter): Occurrence[] {
+  // Most events of a large file have one version and no recurrence.
+  if (entries.length === 1 && entries.every(isOneOff)) return listSingleOccurrences(entries, window);
+
+  const [overrides, seriesEntries] = partition(keepLatestVersions(entries), entry => entry.recurrenceId !== null);
+  const liveSeries = seriesEntries.filter(series => !series.isCancelled);
+  if (seriesEntries.length > 0 && liveSeries.length === 0) return [];
+  return [
+    ...liveSeries.flatMap(series => expandSeries(series, overrides, window, counter)),
+    ...listSingleOccurrences(overrides, window),
+  ];
+}
+
 /** Returns the occurrences that start within `window` and are not cancelled, and possibly a few outside it. */
 export function listOccurrences(entries: CalendarEntry[], window: WallWindow): Occurrence[] {
   const counter: StepCounter = { stepCount: 0 };
-  // The prefix keeps a UID such as `constructor` apart from the properties of the grouping object.
-  return Object.values(groupBy(entries, entry => `uid:${entry.uid}`))
-    .flatMap(uidEntries => {
-      const [overrides, seriesEntries] = partition(
-        keepLatestVersions(uidEntries),
-        entry => entry.recurrenceId !== null,
-      );
-      const liveSeries = seriesEntries.filter(series => !series.isCancelled);
-      if (seriesEntries.length > 0 && liveSeries.length === 0) return [];
-      return [
-        ...liveSeries.flatMap(series => expandSeries(series, overrides, window, counter)),
-        ...overrides
-          .filter(entry => isInWindow(entry.start, window))
-          .map(entry => ({ entry, start: entry.start, duration: entry.getDuration() })),
-      ];
-    })
+  return [...groupByKey(entries, entry => entry.uid).values()]
+    .flatMap(uidEntries => expandEvent(uidEntries, window, counter))
     .filter(({ entry }) => !entry.isCancelled);
 }

@@ -197,6 +197,10 @@ describe('file structure', () => {
     expect(listDates(createEvent(...MORNING), createEvent(...MORNING))).toEqual(['2026-10-06']);
   });
 
+  it('reads an event whose unused ATTENDEE line is malformed', () => {
+    expect(listDates(createEvent(...MORNING, 'ATTENDEE;CN="Dr Rowe:mailto:rowe@example.com'))).toEqual(['2026-10-06']);
+  });
+
   it('keeps only the latest version of an event', () => {
     expect(listDates(createEvent('SEQUENCE:1', 'DTSTART:20261007T090000'), createEvent(...MORNING))).toEqual([
       '2026-10-07',
@@ -234,6 +238,11 @@ describe('refusals', () => {
 
   it('refuses a truncated file', () => {
     expect(() => parseCalendar(readFixture('google.ics').subarray(0, 900), RANGE)).toThrow('incomplete or damaged');
+  });
+
+  it('refuses a file with a surplus END line', () => {
+    const text = createCalendar(['END:VEVENT'], createEvent(...MORNING), ['END:VEVENT'], createEvent(...MORNING));
+    expect(() => parseText(text)).toThrow('no matching BEGIN');
   });
 
   it('names an event with an impossible date', () => {

@@ -1,5 +1,14 @@
 import ICAL from 'ical.js';
 import { CalendarFileError } from './CalendarFileError';
+import {
+  decodeValue,
+  findProperty,
+  listProperties,
+  listSubcomponents,
+  parseCalendars,
+  readText,
+  type JcalComponent,
+} from './jcal';
 import { createZoneResolver, DAY_MS, ukZone, utcZone, type TimeZone } from './timeZones';
 
 /** A DATE or DATE-TIME value. `wallMs` is its clock reading, as the epoch milliseconds of that reading in UTC. */
@@ -30,8 +39,9 @@ export interface CalendarEntry {
   isCancelled: boolean;
   isAllDay: boolean;
   start: CalendarTime;
-  /** A function, so that an unknown zone matters only for an event in the range. */
-  getDuration(): EventDuration;
+  end: CalendarTime;
+  /** The DURATION property, which takes precedence over `end`. */
+  duration: EventDuration | null;
   rules: RecurrenceRule[];
   extraStarts: { start: CalendarTime; duration: EventDuration | null }[];
   excludedStarts: CalendarTime[];
@@ -51,7 +61,7 @@ function parseTime(value: unknown, zone: TimeZone, title: string): CalendarTime 
   const [, date, time, seconds = '00', utcMarker] = TIME_PATTERN.exec(String(value).trim()) ?? [];
   const wallMs = Date.parse(`${date}T${time ?? '00:00'}:${seconds}Z`);
   // Date.parse rolls 30 February over to March.
-  if (Number.isNaN(wallMs) || new Date(`${date}T00:00:00Z`).toISOString().slice(0, 10) !== date) {
+  if (!date || Number.isNaN(wallMs) || new Date(date).getUTCDate() !== Number(date.slice(8))) {
     throw new CalendarFileError(`The event “${title}” has a date or time that is not valid.`);
   }
   return { wallMs, zone: utcMarker ? utcZone : zone, isDate: time === undefined };
@@ -68,84 +78,86 @@ function measureDuration(start: CalendarTime, end: CalendarTime): EventDuration 
     : { wallMs: 0, elapsedMs: getTimestamp(end) - getTimestamp(start) };
 }
 
-function readText(component: ICAL.Component, name: string): string {
-  const value = component.getFirstPropertyValue(name);
-  return typeof value === 'string' ? value.replace(/\s+/g, ' ').trim() : '';
+/** Measured on demand, so that an unknown zone matters only for an event in the range. */
+export function getEntryDuration({ start, end, duration }: CalendarEntry): EventDuration {
+  return duration ?? measureDuration(start, end);
 }
 
-function readEntry(event: ICAL.Component, resolveZone: (zoneId: string) => TimeZone): CalendarEntry | null {
-  const title = readText(event, 'summary');
-  const location = readText(event, 'location');
+/** One VEVENT, and what is needed to read its times. */
+interface EventSource {
+  event: JcalComponent;
+  title: string;
+  resolveZone: (zoneId: string) => TimeZone;
+}
 
-  /** Returns the jCal values, which keep the text that ical.js would decode in the wrong zone or reject. */
-  const readValues = (name: string, defaultZone: TimeZone) =>
-    event.getAllProperties(name).flatMap(property => {
-      const zoneId = property.getFirstParameter('tzid');
-      const zone = zoneId ? resolveZone(zoneId) : defaultZone;
-      return property.jCal.slice(3).map((value: unknown) => ({ value, zone }));
-    });
-  const readTimes = (name: string, defaultZone: TimeZone) =>
-    readValues(name, defaultZone).map(({ value, zone }) => parseTime(value, zone, title));
+function readValues({ event, resolveZone }: EventSource, name: string, defaultZone: TimeZone) {
+  const zonedValues: { value: unknown; zone: TimeZone }[] = [];
+  for (const property of listProperties(event, name)) {
+    const zoneId = property[1].tzid;
+    const zone = typeof zoneId === 'string' && zoneId !== '' ? resolveZone(zoneId) : defaultZone;
+    for (const value of property.slice(3)) zonedValues.push({ value, zone });
+  }
+  return zonedValues;
+}
 
+function readTimes(source: EventSource, name: string, defaultZone: TimeZone): CalendarTime[] {
+  return readValues(source, name, defaultZone).map(({ value, zone }) => parseTime(value, zone, source.title));
+}
+
+function readRules({ event, title }: EventSource, startZone: TimeZone): RecurrenceRule[] {
+  return listProperties(event, 'rrule').flatMap(property => {
+    const rule = decodeValue(property);
+    if (!(rule instanceof ICAL.Recur)) return [];
+    return { rule, until: rule.until && parseTime(rule.until.toString(), startZone, title) };
+  });
+}
+
+function readExtraStarts(source: EventSource, startZone: TimeZone): CalendarEntry['extraStarts'] {
+  return readValues(source, 'rdate', startZone).map(({ value, zone }) => {
+    const [startValue, periodEnd] = [value].flat();
+    const start = parseTime(startValue, zone, source.title);
+    if (typeof periodEnd !== 'string') return { start, duration: null };
+    const duration = ICAL.Duration.isValueString(periodEnd)
+      ? convertDuration(ICAL.Duration.fromString(periodEnd))
+      : measureDuration(start, parseTime(periodEnd, start.zone, source.title));
+    return { start, duration };
+  });
+}
+
+function readEntry(source: EventSource, isCancellation: boolean): CalendarEntry | null {
+  const { event, title } = source;
   // The cancellation of one occurrence may have no DTSTART.
-  const start = readTimes('dtstart', ukZone)[0] ?? readTimes('recurrence-id', ukZone)[0];
+  const start = readTimes(source, 'dtstart', ukZone)[0] ?? readTimes(source, 'recurrence-id', ukZone)[0];
   if (!start) return null;
-  const [end] = readTimes('dtend', start.zone);
-  const duration = event.getFirstPropertyValue('duration');
-
-  const parsePeriodDuration = (periodStart: CalendarTime, text: string) =>
-    ICAL.Duration.isValueString(text)
-      ? convertDuration(ICAL.Duration.fromString(text))
-      : measureDuration(periodStart, parseTime(text, periodStart.zone, title));
+  const end = readTimes(source, 'dtend', start.zone)[0] ?? start;
+  const duration = decodeValue(findProperty(event, 'duration'));
+  const location = readText(event, 'location');
 
   return {
     uid: readText(event, 'uid') || `${title}|${location}`,
-    sequence: Number(event.getFirstPropertyValue('sequence')),
+    sequence: Number(findProperty(event, 'sequence')?.[3] ?? 0),
     title,
     location,
-    isCancelled: readText(event, 'status').toUpperCase() === 'CANCELLED',
+    isCancelled: isCancellation || readText(event, 'status').toUpperCase() === 'CANCELLED',
     isAllDay: start.isDate || readText(event, 'x-microsoft-cdo-alldayevent') === 'TRUE',
     start,
-    getDuration: () =>
-      duration instanceof ICAL.Duration ? convertDuration(duration) : measureDuration(start, end ?? start),
-    rules: event.getAllProperties('rrule').flatMap(property => {
-      const rule = property.getFirstValue();
-      if (!(rule instanceof ICAL.Recur)) return [];
-      return { rule, until: rule.until && parseTime(rule.until.toString(), start.zone, title) };
-    }),
-    extraStarts: readValues('rdate', start.zone).map(({ value, zone }) => {
-      const [startValue, periodEnd] = [value].flat();
-      const extraStart = parseTime(startValue, zone, title);
-      return {
-        start: extraStart,
-        duration: typeof periodEnd === 'string' ? parsePeriodDuration(extraStart, periodEnd) : null,
-      };
-    }),
-    excludedStarts: readTimes('exdate', start.zone),
-    recurrenceId: readTimes('recurrence-id', start.zone)[0] ?? null,
-    overridesLaterOccurrences: event.getFirstProperty('recurrence-id')?.getFirstParameter('range') === 'THISANDFUTURE',
+    end,
+    duration: duration instanceof ICAL.Duration ? convertDuration(duration) : null,
+    rules: readRules(source, start.zone),
+    extraStarts: readExtraStarts(source, start.zone),
+    excludedStarts: readTimes(source, 'exdate', start.zone),
+    recurrenceId: readTimes(source, 'recurrence-id', start.zone)[0] ?? null,
+    overridesLaterOccurrences: findProperty(event, 'recurrence-id')?.[1].range === 'THISANDFUTURE',
   };
-}
-
-/** Drops the trailing spaces that ical.js would read as part of a value. A space before a fold is content. */
-function normalizeLines(text: string): string {
-  const unfoldedText = text.replace(/(\r\n?|\n)[ \t]/g, '');
-  return unfoldedText
-    .split(/[\r\n]+/)
-    .map(line => line.trim())
-    .join('\r\n');
 }
 
 /** Returns the events of every VCALENDAR in `text`. Throws ical.js's own errors for malformed lines. */
 export function readEntries(text: string): CalendarEntry[] {
-  // ICAL.parse returns one component or a list of them, depending on the count. A wrapper makes it always one.
-  const file = ICAL.Component.fromString(`BEGIN:VCALENDAR\r\n${normalizeLines(text)}\r\nEND:VCALENDAR`);
-  return file.getAllSubcomponents('vcalendar').flatMap(calendar => {
-    const resolveZone = createZoneResolver(calendar);
+  return parseCalendars(text).flatMap(calendar => {
+    const resolveZone = createZoneResolver(new ICAL.Component(calendar));
     const isCancellation = readText(calendar, 'method').toUpperCase() === 'CANCEL';
-    return calendar.getAllSubcomponents('vevent').flatMap(event => {
-      const entry = readEntry(event, resolveZone);
-      return entry ? { ...entry, isCancelled: entry.isCancelled || isCancellation } : [];
-    });
+    return listSubcomponents(calendar, 'vevent').flatMap(
+      event => readEntry({ event, title: readText(event, 'summary'), resolveZone }, isCancellation) ?? [],
+    );
   });
 }
