@@ -1,9 +1,8 @@
 import { addDays as addDaysToDate } from 'date-fns/addDays';
 import { addMonths as addMonthsToDate } from 'date-fns/addMonths';
-import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { millisecondsInDay } from 'date-fns/constants';
 import { formatISO } from 'date-fns/formatISO';
 import { getISODay } from 'date-fns/getISODay';
-import { lastDayOfMonth } from 'date-fns/lastDayOfMonth';
 import { parseISO } from 'date-fns/parseISO';
 
 /** `YYYY-MM-DD`, in UK wall time. Strings of this form sort chronologically. */
@@ -88,7 +87,8 @@ export function addMonths(month: IsoMonth, monthCount: number): IsoMonth {
 
 /** Negative when `end` precedes `start`. */
 export function countDaysBetween(start: IsoDate, end: IsoDate): number {
-  return differenceInCalendarDays(parseISO(end), parseISO(start));
+  // Both parse as midnight UTC, where every day has the same length.
+  return (Date.parse(end) - Date.parse(start)) / millisecondsInDay;
 }
 
 /** Returns 1 for Monday to 7 for Sunday. */
@@ -101,7 +101,9 @@ export function getMonth(date: IsoDate): IsoMonth {
 }
 
 export function getMonthRange(month: IsoMonth): DateRange {
-  return { start: `${month}-01`, end: convertFromLocalDate(lastDayOfMonth(parseISO(month))) };
+  // Day 0 of the next month is the last day of this one.
+  const dayCount = new Date(Date.UTC(Number(month.slice(0, 4)), Number(month.slice(5, 7)), 0)).getUTCDate();
+  return { start: `${month}-01`, end: `${month}-${dayCount}` };
 }
 
 export function isDateInRange(date: IsoDate, range: DateRange): boolean {

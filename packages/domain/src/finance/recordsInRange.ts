@@ -1,4 +1,4 @@
-import { getMonth, isDateInRange, type DateRange } from '../core/dates';
+import { getMonth, getMonthRange, isDateInRange, type DateRange } from '../core/dates';
 import { groupRecordsByMonth, type DatedRecord } from '../records/monthIndex';
 
 /** Returns the records dated in `range`, in no particular order, without visiting those of other months. */
@@ -8,12 +8,12 @@ export function listRecordsInRange<Item extends DatedRecord>(
 ): Item[] {
   const startMonth = getMonth(range.start);
   const endMonth = getMonth(range.end);
-  const recordsInRange: Item[] = [];
+  const monthLists: (readonly Item[])[] = [];
   groupRecordsByMonth(collection).forEach((records, month) => {
     if (month < startMonth || month > endMonth) return;
-    for (const record of records) {
-      if (isDateInRange(record.date, range)) recordsInRange.push(record);
-    }
+    const { start, end } = getMonthRange(month);
+    const isWholeMonth = start >= range.start && end <= range.end;
+    monthLists.push(isWholeMonth ? records : records.filter(record => isDateInRange(record.date, range)));
   });
-  return recordsInRange;
+  return new Array<Item>().concat(...monthLists);
 }

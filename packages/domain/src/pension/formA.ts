@@ -1,6 +1,6 @@
 import { uniq } from 'es-toolkit';
 import type { IsoDate } from '../core/dates';
-import type { Invoice, InvoicePension } from '../records/invoice';
+import type { Invoice, InvoiceLine, InvoicePension } from '../records/invoice';
 import { usesLocumForms } from './pensionRates';
 import type { PensionRecords } from './pensionRecords';
 
@@ -11,16 +11,24 @@ export interface FormA extends InvoicePension {
   lastDateWorked: IsoDate;
 }
 
+function isFeeLine(line: InvoiceLine): boolean {
+  return line.kind === 'work' || line.kind === 'extraFee';
+}
+
+/** Returns null unless `invoice` is pensioned in England or Wales and bills some work. */
+export function getFormAPension({ snapshot: { pension, lines } }: Invoice): InvoicePension | null {
+  return pension && usesLocumForms(pension.nation) && lines.some(isFeeLine) ? pension : null;
+}
+
 /**
- * Returns null unless `invoice` is pensioned in England or Wales and bills some work.
+ * Returns null where `getFormAPension` does.
  * A membership number or practice code that was blank when the invoice was saved comes from the current records.
  */
 export function getFormA(data: PensionRecords, invoice: Invoice): FormA | null {
-  const { pension, lines } = invoice.snapshot;
-  if (!pension || !usesLocumForms(pension.nation)) return null;
+  const pension = getFormAPension(invoice);
+  if (!pension) return null;
 
-  const feeLines = lines.filter(line => line.kind === 'work' || line.kind === 'extraFee');
-  const datesWorked = uniq(feeLines.map(line => line.date)).sort();
+  const datesWorked = uniq(invoice.snapshot.lines.filter(isFeeLine).map(line => line.date)).sort();
   const firstDateWorked = datesWorked[0];
   const lastDateWorked = datesWorked.at(-1);
   if (!firstDateWorked || !lastDateWorked) return null;

@@ -1,11 +1,11 @@
 import { sumBy } from 'es-toolkit';
-import { addMonths, getMonth, type IsoMonth } from '../core/dates';
+import { addMonths, getMonth, type IsoDate, type IsoMonth } from '../core/dates';
 import { compareStrings } from '../core/text';
 import { convertToUkTime } from '../core/times';
 import { getInvoicePaidPence, isInvoiceUnpaid } from '../invoices/invoiceStatus';
 import type { Invoice } from '../records/invoice';
 import type { FormBRow } from '../records/pensionSubmission';
-import { getFormA } from './formA';
+import { getFormA, getFormAPension } from './formA';
 import { memoizeByPensionRecords, type PensionRecords } from './pensionRecords';
 
 export interface MonthlyRow {
@@ -38,8 +38,12 @@ export function isPartPaid(invoice: Invoice): boolean {
   return isInvoiceUnpaid(invoice) && getInvoicePaidPence(invoice) > 0;
 }
 
+function isSettled(invoice: Invoice): invoice is Invoice & { paidDate: IsoDate } {
+  return invoice.status === 'paid' && invoice.paidDate !== null;
+}
+
 function createSettledRow(data: PensionRecords, invoice: Invoice): FormBRow | null {
-  if (invoice.status !== 'paid' || !invoice.paidDate) return null;
+  if (!isSettled(invoice)) return null;
   const formA = getFormA(data, invoice);
   if (!formA) return null;
   return {
@@ -77,16 +81,18 @@ function createDifferenceRow(data: PensionRecords, invoice: Invoice, submittedRo
   // A part-paid invoice, such as a reissue for a larger total, is corrected once, when it is settled.
   if (!lastSubmitted || isPartPaid(invoice)) return null;
 
-  const settledRow = createSettledRow(data, invoice);
-  const getDifference = (field: 'pensionablePayPence' | 'employerContributionPence') =>
-    (settledRow?.[field] ?? 0) - sumBy(submittedRows, ({ row }) => row[field]);
-  const pensionablePayPence = getDifference('pensionablePayPence');
-  const employerContributionPence = getDifference('employerContributionPence');
+  // Nearly every submitted invoice has no difference, so its row is built only after the amounts are compared.
+  const settledPension = isSettled(invoice) ? getFormAPension(invoice) : null;
+  const pensionablePayPence =
+    (settledPension?.pensionablePayPence ?? 0) - sumBy(submittedRows, ({ row }) => row.pensionablePayPence);
+  const employerContributionPence =
+    (settledPension?.employerContributionPence ?? 0) - sumBy(submittedRows, ({ row }) => row.employerContributionPence);
   if (pensionablePayPence === 0 && employerContributionPence === 0) return null;
 
+  const row = createSettledRow(data, invoice) ?? lastSubmitted.row;
   return {
     month: getAdjustmentMonth(data, invoice, lastSubmitted.month),
-    row: { ...(settledRow ?? lastSubmitted.row), isAdjustment: true, pensionablePayPence, employerContributionPence },
+    row: { ...row, isAdjustment: true, pensionablePayPence, employerContributionPence },
   };
 }
 

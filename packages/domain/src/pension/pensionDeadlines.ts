@@ -1,7 +1,8 @@
 import { addDays, formatDate, formatMonth, type IsoDate, type IsoMonth } from '../core/dates';
 import { formatPence } from '../core/money';
 import { compareStrings } from '../core/text';
-import { isInvoiceUnpaid } from '../invoices/invoiceStatus';
+import { listUnpaidInvoices } from '../invoices/invoiceLists';
+import { listInvoiceableShifts } from '../invoices/readyToInvoice';
 import type { AccountData } from '../records/accountData';
 import { getFormA } from './formA';
 import { getAmountToPayPence, listFormBs, type FormB } from './formB';
@@ -80,8 +81,8 @@ function listEarlySubmissionDeadlines(formB: FormB, today: IsoDate): PensionDead
 function listUnpaidInvoiceDeadlines(data: AccountData, today: IsoDate): PensionDeadline[] {
   const oldestPensionableDate = getOldestPensionableDate(today);
   const submittedRowsByInvoiceId = indexSubmittedRows(data);
-  return [...data.invoices.values()].flatMap(invoice => {
-    if (!isInvoiceUnpaid(invoice) || submittedRowsByInvoiceId.has(invoice.id)) return [];
+  return listUnpaidInvoices(data.invoices).flatMap(invoice => {
+    if (submittedRowsByInvoiceId.has(invoice.id)) return [];
     const formA = getFormA(data, invoice);
     if (!formA || formA.lastDateWorked < oldestPensionableDate) return [];
     return createTenWeekDeadline(formA.firstDateWorked, today, {
@@ -95,10 +96,9 @@ function listUnpaidInvoiceDeadlines(data: AccountData, today: IsoDate): PensionD
 function listUninvoicedWorkDeadlines(data: AccountData, today: IsoDate): PensionDeadline[] {
   const oldestPensionableDate = getOldestPensionableDate(today);
   const firstDateByPracticeId = new Map<string, IsoDate>();
-  for (const { status, cancelled, date, practiceId } of data.shifts.values()) {
-    if (status !== 'logged' || cancelled || date < oldestPensionableDate) continue;
-    const firstDate = firstDateByPracticeId.get(practiceId);
-    if (!firstDate || date < firstDate) firstDateByPracticeId.set(practiceId, date);
+  for (const { cancelled, date, practiceId } of listInvoiceableShifts(data.shifts)) {
+    if (cancelled || date < oldestPensionableDate || firstDateByPracticeId.has(practiceId)) continue;
+    firstDateByPracticeId.set(practiceId, date);
   }
   return [...firstDateByPracticeId].flatMap(([practiceId, firstDate]) => {
     const practice = data.practices.get(practiceId);
