@@ -4,8 +4,7 @@ import { act, screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 import * as financeTotals from '../../packages/domain/src/finance/totals';
 import { BackendError } from './services/BackendError';
-import { pressButton, pressControl, renderApp, typeText } from './testing';
-import { waitForTabTransition } from './testing/userActions';
+import { pressButton, pressControl, renderApp, typeText, waitForTabTransition } from './testing';
 
 describe('navigation', () => {
   it.each(['Shifts', 'Practices', 'Invoices', 'Finance'])('opens the %s tab', async name => {

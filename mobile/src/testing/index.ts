@@ -1,2 +1,2 @@
 export { renderApp } from './renderApp';
-export { pickDate, pickTime, pressButton, pressControl, typeText } from './userActions';
+export { pickDate, pickTime, pressButton, pressControl, typeText, waitForTabTransition } from './userActions';

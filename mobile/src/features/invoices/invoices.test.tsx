@@ -18,7 +18,15 @@ import {
   TEST_TODAY,
 } from '@locumfolio/domain/testing';
 import { screen } from '@testing-library/react-native';
-import { pickDate, pickTime, pressButton, pressControl, renderApp, typeText } from '../../testing';
+import {
+  pickDate,
+  pickTime,
+  pressButton,
+  pressControl,
+  renderApp,
+  typeText,
+  waitForTabTransition,
+} from '../../testing';
 
 const INVOICE_PATH = '/invoice/invoice-1';
 const otherPractice = createTestPractice({ id: 'practice-2', name: 'Ashby Clinic' });
@@ -169,6 +177,7 @@ describe('Invoice all', () => {
   it('creates one invoice per practice', async () => {
     const app = await renderApp({ records, path: '/invoice-all' });
     await pressButton('Create 2 invoices');
+    await waitForTabTransition();
     expect(listInvoicesByNumber(app)).toMatchObject([
       { number: 'INV-0001', totalPence: 40_000 },
       { number: 'INV-0002', totalPence: 80_000 },

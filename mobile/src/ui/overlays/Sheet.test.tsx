@@ -13,6 +13,13 @@ jest.mock('@gorhom/bottom-sheet', () => ({
 // The library passes dependency arrays to Reanimated's hooks, which warn about each one on iOS and Android.
 configureReanimatedLogger({ level: ReanimatedLogLevel.error });
 
+/** A new backdrop updates its state on the next animation frame, which would otherwise fall outside `act`. */
+function waitForBackdrop() {
+  return waitFor(() =>
+    expect(screen.getByLabelText('Dismiss', { includeHiddenElements: true })).toHaveProp('pointerEvents', 'none'),
+  );
+}
+
 async function openNationSheet() {
   const onOpen = jest.fn(() => () => {});
   await renderApp({ path: '/settings/pension', services: { notifications: { onOpen } } });
@@ -28,10 +35,12 @@ function waitForSheetRemoval() {
 it('hides the screen beneath from screen readers', async () => {
   await openNationSheet();
   expect(screen.queryByRole('button', { name: 'Save settings' })).not.toBeOnTheScreen();
+  await waitForBackdrop();
 });
 
 it('is removed when it closes before its opening animation has started', async () => {
   await openNationSheet();
+  await waitForBackdrop();
   await pressButton('Close');
   await waitForSheetRemoval();
   expect(screen.getByRole('button', { name: 'Save settings' })).toBeOnTheScreen();
@@ -39,6 +48,7 @@ it('is removed when it closes before its opening animation has started', async (
 
 it('closes when a notification opens another screen', async () => {
   const { tapNotification } = await openNationSheet();
+  await waitForBackdrop();
   await tapNotification('/privacy');
   await waitForSheetRemoval();
   expect(screen.getByRole('heading', { name: 'Privacy' })).toBeOnTheScreen();
@@ -47,16 +57,20 @@ it('closes when a notification opens another screen', async () => {
 it('removes a toast that would cover it', async () => {
   await renderApp({ path: `/practice/${TEST_PRACTICE_ID}` });
   await pressButton('More');
+  await waitForBackdrop();
   await pressButton(/^Archive/);
   await screen.findByText('Practice archived');
   await pressButton('More');
   expect(screen.queryByText('Practice archived')).not.toBeOnTheScreen();
+  await waitForBackdrop();
 });
 
 it('opens a confirmation after the menu that requested it', async () => {
   await renderApp({ path: `/practice/${TEST_PRACTICE_ID}`, records: { shifts: [createTestShift()] } });
   await pressButton('More');
+  await waitForBackdrop();
   await pressButton('Delete practice');
   expect(await screen.findByRole('button', { name: 'Archive practice' })).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'Delete practice' })).not.toBeOnTheScreen();
+  await waitForBackdrop();
 });
