@@ -1,4 +1,4 @@
-import { FREE_INVOICE_COUNT, FREE_SHIFTS_PER_MONTH, type PlanLimit } from '@locumfolio/domain';
+import { FREE_INVOICE_COUNT, FREE_SHIFTS_PER_MONTH, hasPro, type PlanLimit } from '@locumfolio/domain';
 import { spacing } from '@locumfolio/theme';
 import { StyleSheet } from 'react-native';
 import { useAppNavigation, type ScreenProps } from '../../navigation';
@@ -57,7 +57,7 @@ const PRO_HEADLINE: Headline = {
 export function PaywallScreen({ route }: ScreenProps<'Paywall'>) {
   const navigation = useAppNavigation();
   const { billing } = useServices();
-  const isPro = useRecords(data => data.profile.entitlement === 'pro');
+  const isPro = useRecords(hasPro);
   const { requestUpgrade, pendingRequest, result } = useUpgrade();
   const headline = isPro ? PRO_HEADLINE : (LIMIT_HEADLINES.get(route.params?.limit) ?? FREE_HEADLINE);
 

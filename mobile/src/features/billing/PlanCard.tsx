@@ -4,6 +4,7 @@ import {
   FREE_INVOICE_COUNT,
   FREE_SHIFTS_PER_MONTH,
   getMonth,
+  hasPro,
   listShiftsInMonth,
 } from '@locumfolio/domain';
 import Sparkles from 'lucide-react-native/icons/sparkles';
@@ -47,7 +48,7 @@ export function PlanCard() {
   const navigation = useAppNavigation();
   const month = getMonth(useToday());
   const monthName = formatMonth(month, 'longMonth');
-  const isPro = useRecords(data => data.profile.entitlement === 'pro');
+  const isPro = useRecords(hasPro);
   const shiftCount = useRecords(data => listShiftsInMonth(data.shifts, month).length);
   const invoiceCount = useRecords(data => data.invoices.size);
   const openPaywall = () => navigation.navigate('Paywall');

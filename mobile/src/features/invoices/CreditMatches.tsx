@@ -2,7 +2,7 @@ import {
   compareStrings,
   formatDate,
   formatPence,
-  getInvoiceBalancePence,
+  getBalanceAfterPaymentPence,
   getInvoicePracticeName,
   matchCredits,
   recordCreditPayment,
@@ -38,7 +38,7 @@ function MatchCard({ item, onRecord, onUndo }: { item: MatchItem; onRecord: () =
       </Stack>
       <Stack accessible gap="none">
         {allocations.map(({ invoice, amountPence }) => {
-          const remainingPence = getInvoiceBalancePence(invoice) - amountPence;
+          const remainingPence = getBalanceAfterPaymentPence({ invoice, amountPence });
           return (
             <Text key={invoice.id} variant="bodyStrong">
               {joinDetails(

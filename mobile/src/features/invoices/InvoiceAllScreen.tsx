@@ -6,11 +6,11 @@ import {
   formatShortDate,
   getReadyToInvoice,
   listNextInvoiceNumbers,
-  type InvoiceContent,
+  sumInvoiceContents,
   type IsoDate,
   type Shift,
 } from '@locumfolio/domain';
-import { sumBy, uniq, xor } from 'es-toolkit';
+import { uniq, xor } from 'es-toolkit';
 import { useState } from 'react';
 import { useDiscardGuard, useRecordNavigation } from '../../navigation';
 import { useAccountData, useDispatch, useToday } from '../../store';
@@ -27,9 +27,7 @@ function describeDates(shifts: readonly Shift[], today: IsoDate): string {
 }
 
 /** Names the pension, because it makes the total higher than "Ready to invoice". */
-function describeTotal(contents: readonly InvoiceContent[]): string {
-  const shiftCount = sumBy(contents, content => content.shiftIds.length);
-  const contributionPence = sumBy(contents, content => content.snapshot.pension?.employerContributionPence ?? 0);
+function describeTotal(shiftCount: number, contributionPence: number): string {
   const shiftsText = formatCount(shiftCount, 'shift');
   return contributionPence > 0 ? `${shiftsText} + ${formatPence(contributionPence)} pension` : shiftsText;
 }
@@ -50,6 +48,7 @@ export function InvoiceAllScreen() {
     return { ...work, content: createInvoiceContent(data.profile, work) };
   });
   const selectedDrafts = drafts.filter(draft => !excludedIds.includes(draft.practice.id));
+  const totals = sumInvoiceContents(selectedDrafts.map(draft => draft.content));
   const numbers = listNextInvoiceNumbers(data.profile, data.invoices.values(), selectedDrafts.length);
 
   async function handleCreate() {
@@ -92,8 +91,8 @@ export function InvoiceAllScreen() {
       leading="close"
       footer={
         <TotalFooter
-          totalPence={sumBy(selectedDrafts, draft => draft.content.totalPence)}
-          detail={describeTotal(selectedDrafts.map(draft => draft.content))}
+          totalPence={totals.totalPence}
+          detail={describeTotal(totals.shiftCount, totals.employerContributionPence)}
           buttonLabel={`Create ${formatCount(selectedDrafts.length, 'invoice')}`}
           onPress={handleCreate}
         />

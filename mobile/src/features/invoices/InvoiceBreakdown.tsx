@@ -1,25 +1,21 @@
-import { formatDate, type Invoice } from '@locumfolio/domain';
-import { groupBy, sumBy } from 'es-toolkit';
+import { formatDate, getEmployerContributionPence, groupLinesByShift, type Invoice } from '@locumfolio/domain';
 import { AmountRow, Card } from '../../ui';
 
 /** The invoice's amounts as text, since an A4 page is small on a phone and screen readers cannot read its preview. */
-export function InvoiceBreakdown({ invoice: { snapshot, totalPence } }: { invoice: Invoice }) {
-  const contributionPence = snapshot.pension?.employerContributionPence ?? 0;
+export function InvoiceBreakdown({ invoice }: { invoice: Invoice }) {
+  const contributionPence = getEmployerContributionPence(invoice);
   return (
     <Card>
-      {Object.values(groupBy(snapshot.lines, line => line.shiftId)).map(
-        lines =>
-          lines[0] && (
-            <AmountRow
-              key={lines[0].shiftId}
-              label={formatDate(lines[0].date, 'weekdayDayMonthYear')}
-              detail={lines.map(line => line.description).join('\n')}
-              amountPence={sumBy(lines, line => line.amountPence)}
-            />
-          ),
-      )}
+      {groupLinesByShift(invoice.snapshot.lines).map(({ shiftId, date, lines, totalPence }) => (
+        <AmountRow
+          key={shiftId}
+          label={formatDate(date, 'weekdayDayMonthYear')}
+          detail={lines.map(line => line.description).join('\n')}
+          amountPence={totalPence}
+        />
+      ))}
       {contributionPence > 0 && <AmountRow label="Employer pension contribution" amountPence={contributionPence} />}
-      <AmountRow label="Total" amountPence={totalPence} isTotal />
+      <AmountRow label="Total" amountPence={invoice.totalPence} isTotal />
     </Card>
   );
 }

@@ -3,15 +3,17 @@ import {
   findNextInvoiceToPay,
   formatPence,
   formatPenceAsDecimal,
+  getBalanceAfterPaymentPence,
   getInvoiceBalancePence,
   getInvoicePracticeName,
   listUnpaidInvoices,
   parsePence,
   paymentFormSchema,
   recordPayment,
+  sumInvoiceBalancesPence,
   type Invoice,
 } from '@locumfolio/domain';
-import { sumBy, uniqBy, upperFirst, xor } from 'es-toolkit';
+import { uniqBy, upperFirst, xor } from 'es-toolkit';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useState } from 'react';
 import { useDiscardGuard, type ScreenProps } from '../../navigation';
@@ -39,11 +41,11 @@ function getIds(invoices: readonly Invoice[]): string[] {
 }
 
 function formatBalanceInput(invoices: readonly Invoice[]): string {
-  return invoices.length === 0 ? '' : formatPenceAsDecimal(sumBy(invoices, getInvoiceBalancePence));
+  return invoices.length === 0 ? '' : formatPenceAsDecimal(sumInvoiceBalancesPence(invoices));
 }
 
 function describeAllocation(invoice: Invoice, amountPence: number): string {
-  const remainingPence = getInvoiceBalancePence(invoice) - amountPence;
+  const remainingPence = getBalanceAfterPaymentPence({ invoice, amountPence });
   return remainingPence === 0 ? 'Pays it in full' : `Leaves ${formatPence(remainingPence)} to pay`;
 }
 

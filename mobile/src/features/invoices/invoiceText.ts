@@ -5,6 +5,7 @@ import {
   formatShortDate,
   getInvoiceBalancePence,
   getInvoiceDisplayStatus,
+  isInvoicePartPaid,
   type Invoice,
   type IsoDate,
 } from '@locumfolio/domain';
@@ -27,8 +28,7 @@ export function describeInvoiceState(invoice: Invoice, today: IsoDate): string {
 
 /** Returns `£250.00 left to pay` for a part-paid invoice, and null for any other. */
 export function describeRemainingBalance(invoice: Invoice): string | null {
-  const balancePence = getInvoiceBalancePence(invoice);
-  return balancePence > 0 && balancePence < invoice.totalPence ? `${formatPence(balancePence)} left to pay` : null;
+  return isInvoicePartPaid(invoice) ? `${formatPence(getInvoiceBalancePence(invoice))} left to pay` : null;
 }
 
 export function joinDetails(...details: (string | null | false)[]): string {

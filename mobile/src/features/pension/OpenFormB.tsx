@@ -1,4 +1,11 @@
-import { formatMonth, formBDetailsSchema, getMonth, reopenFormB, submitFormB, type FormB } from '@locumfolio/domain';
+import {
+  formatMonth,
+  formBDetailsSchema,
+  isFormBMonthOver,
+  reopenFormB,
+  submitFormB,
+  type FormB,
+} from '@locumfolio/domain';
 import { useEffect } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useDiscardGuard } from '../../navigation';
@@ -37,7 +44,7 @@ export function OpenFormB({ formB, isOutdated, onDirtyChange }: Props) {
   }
 
   const handleSubmit = form.handleSubmit(async details => {
-    if (month >= getMonth(today) && !(await confirmEarlySubmission())) return;
+    if (!isFormBMonthOver(formB, today) && !(await confirmEarlySubmission())) return;
     const result = await dispatch(submitFormB, { month, ...details }, form);
     if (!result.ok) return;
     onDirtyChange(false);

@@ -7,11 +7,12 @@ import {
   formatTimeRange,
   getShiftTotalPence,
   listDraftShifts,
+  sumShiftTotalsPence,
   type DraftRequirement,
   type Shift,
 } from '@locumfolio/domain';
 import { spacing } from '@locumfolio/theme';
-import { sumBy, xor } from 'es-toolkit';
+import { xor } from 'es-toolkit';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import Pencil from 'lucide-react-native/icons/pencil';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
@@ -124,7 +125,7 @@ export function DraftShiftsScreen() {
       )}
     </Row>
   );
-  const confirmLabel = `Confirm ${formatCount(checkedDrafts.length, 'shift')} · ${formatPence(sumBy(checkedDrafts, getShiftTotalPence))}`;
+  const confirmLabel = `Confirm ${formatCount(checkedDrafts.length, 'shift')} · ${formatPence(sumShiftTotalsPence(checkedDrafts))}`;
   const footer = (
     <Button
       label={checkedDrafts.length > 0 ? confirmLabel : 'Confirm shifts'}

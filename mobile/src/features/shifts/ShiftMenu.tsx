@@ -1,4 +1,4 @@
-import { deleteShift, isShiftReadOnly, undoDeleteShift, type Shift } from '@locumfolio/domain';
+import { canCancelShift, deleteShift, isShiftReadOnly, undoDeleteShift, type Shift } from '@locumfolio/domain';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
 import Copy from 'lucide-react-native/icons/copy';
 import Trash from 'lucide-react-native/icons/trash';
@@ -40,7 +40,7 @@ export function ShiftMenu({ shift, hasUnsavedChanges = false, onDone }: Props) {
             icon: Copy,
             onPress: () => navigation.replace('ShiftEditor', { duplicateOfId: shift.id }),
           },
-          shift.status === 'logged' && {
+          canCancelShift(shift) && {
             label: shift.cancelled ? 'Change cancellation fee' : 'Cancel shift',
             description: shift.cancelled ? undefined : 'Keep it in your diary, with or without a fee',
             icon: CalendarX,

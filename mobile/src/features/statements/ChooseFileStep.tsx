@@ -1,3 +1,4 @@
+import { hasPro } from '@locumfolio/domain';
 import Download from 'lucide-react-native/icons/download';
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import FileWarning from 'lucide-react-native/icons/file-exclamation-point';
@@ -32,7 +33,7 @@ interface Props {
 
 export function ChooseFileStep({ failureCause, onChooseFile }: Props) {
   const navigation = useAppNavigation();
-  const isPro = useRecords(data => data.profile.entitlement === 'pro');
+  const isPro = useRecords(hasPro);
   const footer = isPro ? (
     <Button label={failureCause ? 'Choose another file' : 'Choose file'} onPress={onChooseFile} />
   ) : (

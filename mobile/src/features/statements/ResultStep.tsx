@@ -1,6 +1,5 @@
-import { formatCount, formatPence } from '@locumfolio/domain';
+import { formatCount, formatPence, sumSpentPence } from '@locumfolio/domain';
 import { SKIP_REASON_LABELS } from '@locumfolio/formats';
-import { sumBy } from 'es-toolkit';
 import ArrowDownLeft from 'lucide-react-native/icons/arrow-down-left';
 import Copy from 'lucide-react-native/icons/copy';
 import SkipForward from 'lucide-react-native/icons/skip-forward';
@@ -70,7 +69,7 @@ export function ResultStep({ fileName, review, result, progress, onUndo }: Props
   const { importedIds, unsavedCount } = result;
   const { skippedRows } = review;
   const importedPence = useMemo(
-    () => sumBy(importedIds, id => expenses.get(id)?.amountPence ?? 0),
+    () => sumSpentPence(importedIds.flatMap(id => expenses.get(id) ?? [])),
     [importedIds, expenses],
   );
 

@@ -1,6 +1,12 @@
-import { formatCount, formatPence, searchExpenses, type ImportCandidate, type ImportRow } from '@locumfolio/domain';
+import {
+  formatCount,
+  formatPence,
+  searchExpenses,
+  sumSpentPence,
+  type ImportCandidate,
+  type ImportRow,
+} from '@locumfolio/domain';
 import { isUnreadableReason } from '@locumfolio/formats';
-import { sumBy } from 'es-toolkit';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useDeferredValue, useMemo, useState } from 'react';
 import { useDiscardGuard } from '../../navigation';
@@ -60,7 +66,7 @@ export function ReviewStep({ review, progress, onBack, onImport }: Props) {
   const [categoryRequest, setCategoryRequest] = useState<CategoryRequest | null>(null);
   const deferredQuery = useDeferredValue(query);
   const rows = useMemo(() => searchExpenses(candidates, deferredQuery), [candidates, deferredQuery]);
-  const checkedPence = useMemo(() => sumBy(checkedRows, row => row.amountPence), [checkedRows]);
+  const checkedPence = useMemo(() => sumSpentPence(checkedRows), [checkedRows]);
   const checkedVisibleRows = rows === candidates ? checkedRows : rows.filter(selection.isChecked);
   useDiscardGuard(selection.isEdited || progress !== null);
 

@@ -7,6 +7,10 @@ import type { Shift } from '../records/shift';
 export const FREE_SHIFTS_PER_MONTH = 10;
 export const FREE_INVOICE_COUNT = 3;
 
+export function hasPro(data: AccountData): boolean {
+  return data.profile.entitlement === 'pro';
+}
+
 function listCreatedRecords<Item extends { id: string; deleted: boolean }>(
   collection: ReadonlyMap<string, Item>,
   changedRecords: readonly Item[] = [],
@@ -44,7 +48,7 @@ function createLimitError(limit: PlanLimit, message: string): ActionError {
 
 /** Returns the free plan's limit that `changes` would exceed. Records already beyond a limit stay editable. */
 export function findExceededPlanLimit(data: AccountData, changes: ChangeSet): ActionError | null {
-  if (data.profile.entitlement === 'pro') return null;
+  if (hasPro(data)) return null;
 
   const exceededMonth = findExceededMonth(data, changes.shifts);
   if (exceededMonth) {

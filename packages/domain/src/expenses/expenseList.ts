@@ -1,3 +1,4 @@
+import { sumBy } from 'es-toolkit';
 import type { DateRange } from '../core/dates';
 import { formatPenceAsDecimal } from '../core/money';
 import { compareStrings, createSearchMatcher } from '../core/text';
@@ -24,4 +25,9 @@ export function searchExpenses<Item extends SearchableExpense>(items: readonly I
       `${item.description} ${EXPENSE_CATEGORY_LABELS[item.category]} ${formatClassification(item)} £${formatPenceAsDecimal(item.amountPence)}`,
     ),
   );
+}
+
+/** Also totals statement rows that are not yet expenses. */
+export function sumSpentPence(expenses: readonly Pick<Expense, 'amountPence'>[]): number {
+  return sumBy(expenses, expense => expense.amountPence);
 }

@@ -7,13 +7,12 @@ import type { AccountData } from '../records/accountData';
 import type { Expense } from '../records/expense';
 import type { Invoice } from '../records/invoice';
 import type { Shift } from '../records/shift';
+import { compareShifts } from '../shifts/indexes';
 
 // Each function lists the records that an export of `range` contains, oldest first.
 
 export function listExportShifts(data: AccountData, range: DateRange): Shift[] {
-  return listRecordsInRange(data.shifts, range).sort(
-    (left, right) => compareStrings(left.date, right.date) || compareStrings(left.start, right.start),
-  );
+  return listRecordsInRange(data.shifts, range).sort(compareShifts);
 }
 
 export function listExportExpenses(data: AccountData, range: DateRange): Expense[] {

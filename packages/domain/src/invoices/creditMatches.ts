@@ -7,7 +7,7 @@ import type { AccountData } from '../records/accountData';
 import type { Invoice } from '../records/invoice';
 import { createInvoiceNumberFinder, createPayerMatcher } from './creditDescriptions';
 import { findLatestReissue, listUnpaidInvoices } from './invoiceLists';
-import { getInvoiceBalancePence } from './invoiceStatus';
+import { getInvoiceBalancePence, sumInvoiceBalancesPence } from './invoiceStatus';
 import { allocatePayment, storePayment, type PaymentAllocation } from './payments';
 import { listReceivedPayments, type ReceivedPayment } from './receivedPayments';
 
@@ -61,13 +61,13 @@ function findInvoicesByAmount(invoices: Invoice[], amountPence: number): Invoice
   const singleInvoice = invoices.find(invoice => getInvoiceBalancePence(invoice) === amountPence);
   if (singleInvoice) return [singleInvoice];
   const oldestInvoices = allocatePayment(invoices, amountPence).map(allocation => allocation.invoice);
-  return sumBy(oldestInvoices, getInvoiceBalancePence) === amountPence ? oldestInvoices : [];
+  return sumInvoiceBalancesPence(oldestInvoices) === amountPence ? oldestInvoices : [];
 }
 
 function matchByNumber(state: MatchState, credit: HashedTransaction, invoiceIds: string[]): CreditMatch | null {
   if (claimManualPayments(state, credit, invoice => invoiceIds.includes(invoice.id))) return null;
   const invoices = invoiceIds.flatMap(invoiceId => state.unpaidInvoices.get(invoiceId) ?? []);
-  if (credit.amountPence > sumBy(invoices, getInvoiceBalancePence)) return null;
+  if (credit.amountPence > sumInvoiceBalancesPence(invoices)) return null;
   return { credit, reason: 'number', allocations: reserveInvoices(state, credit, invoices) };
 }
 

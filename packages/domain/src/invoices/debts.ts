@@ -1,9 +1,8 @@
-import { sumBy } from 'es-toolkit';
 import { addDays, type IsoDate } from '../core/dates';
 import type { AccountData } from '../records/accountData';
 import type { Invoice } from '../records/invoice';
 import { listUnpaidInvoices } from './invoiceLists';
-import { getInvoiceBalancePence } from './invoiceStatus';
+import { sumInvoiceBalancesPence } from './invoiceStatus';
 
 const DEBT_AGE_BANDS = [
   { age: 'over60Days', minDaysOverdue: 61 },
@@ -29,7 +28,7 @@ export function calculateOutstandingTotal(invoices: AccountData['invoices']): {
   invoiceCount: number;
 } {
   const sentInvoices = listSentInvoices(invoices);
-  return { totalPence: sumBy(sentInvoices, getInvoiceBalancePence), invoiceCount: sentInvoices.length };
+  return { totalPence: sumInvoiceBalancesPence(sentInvoices), invoiceCount: sentInvoices.length };
 }
 
 /** Groups the sent invoices by days past their due date, oldest band first. Empty bands are included. */
@@ -43,6 +42,6 @@ export function groupDebtsByAge(invoices: AccountData['invoices'], today: IsoDat
   const sentInvoices = listSentInvoices(invoices);
   return [...bands.map(band => band.age), 'notDue' as const].map(age => {
     const bandInvoices = sentInvoices.filter(invoice => getAge(invoice) === age);
-    return { age, invoices: bandInvoices, totalPence: sumBy(bandInvoices, getInvoiceBalancePence) };
+    return { age, invoices: bandInvoices, totalPence: sumInvoiceBalancesPence(bandInvoices) };
   });
 }

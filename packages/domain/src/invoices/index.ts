@@ -8,7 +8,14 @@ export * from './invoiceLists';
 export * from './invoiceNumbers';
 export * from './invoiceStatus';
 export * from './missingDetails';
-export { allocatePayment, markInvoicePaid, movePayment, recordPayment, removePayments } from './payments';
+export {
+  allocatePayment,
+  getBalanceAfterPaymentPence,
+  markInvoicePaid,
+  movePayment,
+  recordPayment,
+  removePayments,
+} from './payments';
 export type { PaymentAllocation, PaymentInput } from './payments';
 export * from './readyToInvoice';
 export * from './receivedPayments';

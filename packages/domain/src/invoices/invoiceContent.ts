@@ -52,3 +52,16 @@ export function createInvoiceContent(profile: Profile, work: InvoiceWork): Invoi
     },
   };
 }
+
+/** Returns 0 for an invoice that is not pensioned. */
+export function getEmployerContributionPence({ snapshot }: Pick<Invoice, 'snapshot'>): number {
+  return snapshot.pension?.employerContributionPence ?? 0;
+}
+
+export function sumInvoiceContents(contents: readonly InvoiceContent[]) {
+  return {
+    shiftCount: sumBy(contents, content => content.shiftIds.length),
+    employerContributionPence: sumBy(contents, getEmployerContributionPence),
+    totalPence: sumBy(contents, content => content.totalPence),
+  };
+}

@@ -1,3 +1,4 @@
+import { sumBy, uniqBy } from 'es-toolkit';
 import { formatPence } from '../core/money';
 import { formatCount } from '../core/text';
 import { formatDuration } from '../core/times';
@@ -36,4 +37,12 @@ export function createInvoiceLines(shift: Shift): InvoiceLine[] {
     ),
     ...(shift.mileagePence > 0 ? [createLine('mileage', mileageDescription, shift.mileagePence)] : []),
   ];
+}
+
+/** Returns one entry for each shift that `lines` bill, in their order. */
+export function groupLinesByShift(lines: readonly InvoiceLine[]) {
+  return uniqBy(lines, line => line.shiftId).map(({ shiftId, date }) => {
+    const shiftLines = lines.filter(line => line.shiftId === shiftId);
+    return { shiftId, date, lines: shiftLines, totalPence: sumBy(shiftLines, line => line.amountPence) };
+  });
 }

@@ -29,6 +29,10 @@ export function getInvoiceBalancePence(invoice: Invoice): number {
   return invoice.status === 'void' ? 0 : Math.max(0, invoice.totalPence - getInvoicePaidPence(invoice));
 }
 
+export function sumInvoiceBalancesPence(invoices: readonly Invoice[]): number {
+  return sumBy(invoices, getInvoiceBalancePence);
+}
+
 /** Returns the amount received above the total, which arises when payments move to an invoice with a lower total. */
 export function getInvoiceOverpaidPence(invoice: Invoice): number {
   return invoice.status === 'void' ? 0 : Math.max(0, getInvoicePaidPence(invoice) - invoice.totalPence);
@@ -36,6 +40,15 @@ export function getInvoiceOverpaidPence(invoice: Invoice): number {
 
 export function isInvoiceUnpaid(invoice: Invoice): boolean {
   return invoice.status === 'draft' || invoice.status === 'sent';
+}
+
+export function isInvoicePartPaid(invoice: Invoice): boolean {
+  return isInvoiceUnpaid(invoice) && getInvoicePaidPence(invoice) > 0;
+}
+
+/** Only an invoice that the practice has received and not yet settled can be chased. */
+export function canChaseInvoice(invoice: Invoice): boolean {
+  return invoice.status === 'sent';
 }
 
 export function isInvoiceOverdue(invoice: Invoice, today: IsoDate): boolean {

@@ -1,4 +1,3 @@
-import { sumBy } from 'es-toolkit';
 import {
   acceptChanges,
   rejectAction,
@@ -12,7 +11,7 @@ import { formatPence } from '../core/money';
 import type { AccountData } from '../records/accountData';
 import type { Invoice, Payment } from '../records/invoice';
 import { createInvoiceChanges, deletePaymentCopies, rejectClosedInvoice, rejectUnknownInvoice } from './invoiceChanges';
-import { getInvoiceBalancePence, isInvoiceUnpaid } from './invoiceStatus';
+import { getInvoiceBalancePence, isInvoiceUnpaid, sumInvoiceBalancesPence } from './invoiceStatus';
 import { listPaymentsOnVoidInvoices } from './receivedPayments';
 
 export interface PaymentAllocation {
@@ -40,6 +39,11 @@ export function allocatePayment(invoices: readonly Invoice[], amountPence: numbe
   return allocations;
 }
 
+/** Returns what is still owed on the allocation's invoice once the allocation is paid. */
+export function getBalanceAfterPaymentPence({ invoice, amountPence }: PaymentAllocation): number {
+  return getInvoiceBalancePence(invoice) - amountPence;
+}
+
 function addPayment(invoice: Invoice, payment: Payment, today: IsoDate): Invoice {
   // A part-paid draft has evidently reached the practice, and its balance belongs in Outstanding.
   const isPartPayment = payment.amountPence < getInvoiceBalancePence(invoice);
@@ -63,7 +67,7 @@ export function storePayment(
   }
   if (invoices.length === 0) return rejectInput('invoiceIds', 'Select at least one invoice');
   if (date > context.today) return rejectInput('date', 'Choose today or an earlier date');
-  const balancePence = sumBy(invoices, getInvoiceBalancePence);
+  const balancePence = sumInvoiceBalancesPence(invoices);
   if (amountPence <= 0 && balancePence > 0) return rejectInput('amountPence', 'Enter an amount above £0.00');
   if (amountPence > balancePence) {
     return rejectInput('amountPence', `That’s more than the ${formatPence(balancePence)} still owed`);

@@ -1,3 +1,4 @@
+import { sumBy } from 'es-toolkit';
 import { acceptChanges, rejectAction, type Action, type ActionResult } from '../actions/action';
 import { applyChanges, type AccountData, type ChangeSet } from '../records/accountData';
 import type { Invoice } from '../records/invoice';
@@ -30,6 +31,11 @@ export function canReissueInvoice(shifts: AccountData['shifts'], invoice: Invoic
   return listInvoiceableShifts(shifts).some(
     shift => shift.practiceId === invoice.practiceId && invoice.shiftIds.includes(shift.id),
   );
+}
+
+/** Returns the money received on the invoice, which a reissue moves to its replacement. */
+export function getCarriedPaymentsPence(invoices: AccountData['invoices'], invoiceId: string): number {
+  return sumBy(listInvoicePayments(invoices, invoiceId), payment => payment.amountPence);
 }
 
 /**

@@ -1,12 +1,13 @@
 import { groupBy, sumBy } from 'es-toolkit';
-import { formatMonth, type IsoDate, type IsoMonth } from '../core/dates';
+import { formatMonth, getMonth, type IsoDate, type IsoMonth } from '../core/dates';
 import { calculatePercentagePence } from '../core/money';
 import { compareStrings } from '../core/text';
+import { isInvoicePartPaid } from '../invoices/invoiceStatus';
 import type { Invoice } from '../records/invoice';
 import type { FormBRow } from '../records/pensionSubmission';
 import type { Profile } from '../records/profile';
 import { getFormA } from './formA';
-import { isPartPaid, listPendingRows } from './pendingRows';
+import { listPendingRows } from './pendingRows';
 import { getFormBDueDate, getOldestPensionableDate, getPensionYear } from './pensionDates';
 import { memoizeByPensionRecords, type PensionRecords } from './pensionRecords';
 
@@ -99,6 +100,15 @@ export function getAmountToPayPence(formB: FormB): number {
   return formB.employeeContributionPence + formB.additionalContributionsPence + formB.employerContributionPence;
 }
 
+export function isFormBOverdue(formB: FormB, today: IsoDate): boolean {
+  return formB.status === 'open' && formB.dueDate < today;
+}
+
+/** Until its month is over, further payments can still join a form. */
+export function isFormBMonthOver(formB: FormB, today: IsoDate): boolean {
+  return formB.month < getMonth(today);
+}
+
 export function sumFormBs(formBs: readonly FormB[]) {
   return {
     pensionablePayPence: sumBy(formBs, formB => formB.pensionablePayPence),
@@ -121,7 +131,7 @@ export function hasEarlierYearWork(formB: FormB): boolean {
 
 /** Returns the pensioned invoices that have some money in, and join a Form B once the rest arrives. */
 export function listPartPaidPensionInvoices(data: PensionRecords): Invoice[] {
-  return [...data.invoices.values()].filter(invoice => isPartPaid(invoice) && getFormA(data, invoice));
+  return [...data.invoices.values()].filter(invoice => isInvoicePartPaid(invoice) && getFormA(data, invoice));
 }
 
 /** Returns the rows of an open form that can no longer be submitted within ten weeks of their first day worked. */

@@ -2,7 +2,7 @@ import { sumBy } from 'es-toolkit';
 import { addMonths, getMonth, type IsoDate, type IsoMonth } from '../core/dates';
 import { compareStrings } from '../core/text';
 import { convertToUkTime } from '../core/times';
-import { getInvoicePaidPence, isInvoiceUnpaid } from '../invoices/invoiceStatus';
+import { isInvoicePartPaid } from '../invoices/invoiceStatus';
 import type { Invoice } from '../records/invoice';
 import type { FormBRow } from '../records/pensionSubmission';
 import { getFormA, getFormAPension } from './formA';
@@ -33,10 +33,6 @@ export const indexSubmittedRows = memoizeByPensionRecords((data): ReadonlyMap<st
   }
   return index;
 });
-
-export function isPartPaid(invoice: Invoice): boolean {
-  return isInvoiceUnpaid(invoice) && getInvoicePaidPence(invoice) > 0;
-}
 
 function isSettled(invoice: Invoice): invoice is Invoice & { paidDate: IsoDate } {
   return invoice.status === 'paid' && invoice.paidDate !== null;
@@ -79,7 +75,7 @@ function createFirstRow(data: PensionRecords, invoice: Invoice): MonthlyRow | nu
 function createDifferenceRow(data: PensionRecords, invoice: Invoice, submittedRows: MonthlyRow[]): MonthlyRow | null {
   const lastSubmitted = submittedRows.at(-1);
   // A part-paid invoice, such as a reissue for a larger total, is corrected once, when it is settled.
-  if (!lastSubmitted || isPartPaid(invoice)) return null;
+  if (!lastSubmitted || isInvoicePartPaid(invoice)) return null;
 
   // Nearly every submitted invoice has no difference, so its row is built only after the amounts are compared.
   const settledPension = isSettled(invoice) ? getFormAPension(invoice) : null;

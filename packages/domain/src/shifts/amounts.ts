@@ -49,3 +49,8 @@ export function calculateShiftAmounts(
 export function sumEarnedPence(shifts: readonly Shift[]): number {
   return sumBy(shifts, shift => (shift.status === 'draft' ? 0 : getShiftTotalPence(shift)));
 }
+
+/** Includes drafts, unlike `sumEarnedPence`. */
+export function sumShiftTotalsPence(shifts: readonly Shift[]): number {
+  return sumBy(shifts, getShiftTotalPence);
+}

@@ -15,6 +15,11 @@ export function isShiftEditable(shift: Shift): boolean {
   return !isShiftReadOnly(shift) && !shift.cancelled;
 }
 
+/** Also true for a cancelled shift whose fee can still change. */
+export function canCancelShift(shift: Shift): boolean {
+  return shift.status === 'logged';
+}
+
 function changeEditableShift<Value>(
   data: AccountData,
   shiftId: string,
@@ -38,9 +43,9 @@ export const undoDeleteShift: Action<{ shift: Shift }> = (data, { shift }) => {
 /** Also changes the fee of a shift that is already cancelled. */
 export const cancelShift: Action<{ shiftId: string; feePence: number }> = (data, { shiftId, feePence }) =>
   changeEditableShift(data, shiftId, shift =>
-    shift.status === 'draft'
-      ? rejectAction('Confirm this draft before cancelling it, or delete it.')
-      : acceptChanges({ shifts: [{ ...shift, cancelled: true, cancellationFeePence: feePence }] }),
+    canCancelShift(shift)
+      ? acceptChanges({ shifts: [{ ...shift, cancelled: true, cancellationFeePence: feePence }] })
+      : rejectAction('Confirm this draft before cancelling it, or delete it.'),
   );
 
 export const reinstateShift: Action<{ shiftId: string }> = (data, { shiftId }) =>

@@ -1,5 +1,6 @@
 import {
   EXPENSE_CATEGORY_LABELS,
+  getEmployerContributionPence,
   getInvoiceBalancePence,
   getInvoiceDisplayStatus,
   getInvoicePracticeName,
@@ -110,7 +111,7 @@ export function createInvoicesCsv(data: AccountData, range: DateRange, today: Is
       { header: 'Reimbursed (£)', getCell: invoice => createChargeCell(invoice, invoice.expensesTotalPence) },
       {
         header: 'Employer pension (£)',
-        getCell: invoice => createChargeCell(invoice, invoice.snapshot.pension?.employerContributionPence ?? 0),
+        getCell: invoice => createChargeCell(invoice, getEmployerContributionPence(invoice)),
       },
       { header: 'Total (£)', getCell: invoice => createChargeCell(invoice, invoice.totalPence) },
       { header: 'Received in period (£)', getCell: invoice => ({ pence: sumReceivedPence(invoice) }) },

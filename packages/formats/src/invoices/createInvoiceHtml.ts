@@ -1,4 +1,11 @@
-import { formatDate, formatPence, formatSortCode, type Invoice, type InvoicePension } from '@locumfolio/domain';
+import {
+  formatDate,
+  formatPence,
+  formatSortCode,
+  getEmployerContributionPence,
+  type Invoice,
+  type InvoicePension,
+} from '@locumfolio/domain';
 import { createDocumentHtml, createFileName, type DocumentBlock, type LabelledValue } from '../documents';
 
 function formatOptionalLine(label: string, value: string): string {
@@ -25,7 +32,7 @@ function listTotals(invoice: Invoice): LabelledValue[] {
   const additions = [
     { label: 'Mileage', amountPence: invoice.mileageTotalPence },
     { label: 'Expenses', amountPence: invoice.expensesTotalPence },
-    { label: 'Employer pension contribution', amountPence: invoice.snapshot.pension?.employerContributionPence ?? 0 },
+    { label: 'Employer pension contribution', amountPence: getEmployerContributionPence(invoice) },
   ].filter(({ amountPence }) => amountPence > 0);
   const parts = additions.length > 0 ? [{ label: 'Fees', amountPence: invoice.subtotalPence }, ...additions] : [];
   return [

@@ -1,4 +1,4 @@
-import { formatPence, type InvoiceContent } from '@locumfolio/domain';
+import { formatPence, getEmployerContributionPence, type InvoiceContent } from '@locumfolio/domain';
 import { SwitchRow } from '../../../ui';
 
 interface Props {
@@ -8,7 +8,7 @@ interface Props {
 }
 
 export function PensionableSwitch({ content, value, onChange }: Props) {
-  const contributionPence = content.snapshot.pension?.employerContributionPence ?? 0;
+  const contributionPence = getEmployerContributionPence(content);
   const hint = contributionPence > 0 ? `Adds ${formatPence(contributionPence)} employer contribution` : undefined;
   return <SwitchRow label="Pensionable" hint={hint} value={value} onChange={onChange} />;
 }

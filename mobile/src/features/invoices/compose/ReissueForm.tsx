@@ -1,6 +1,6 @@
 import {
   formatPence,
-  listInvoicePayments,
+  getCarriedPaymentsPence,
   prepareReissue,
   reissueInvoice,
   type Invoice,
@@ -8,7 +8,6 @@ import {
   type Shift,
   type ShiftCorrection,
 } from '@locumfolio/domain';
-import { sumBy } from 'es-toolkit';
 import { useMemo, useState } from 'react';
 import { useAccountData } from '../../../store';
 import { Notice, Page, Text } from '../../../ui';
@@ -54,7 +53,7 @@ export function ReissueForm({ invoice, practice }: { invoice: Invoice; practice:
   });
 
   const { totalPence } = selection.content;
-  const paidPence = sumBy(listInvoicePayments(data.invoices, invoiceId), payment => payment.amountPence);
+  const paidPence = getCarriedPaymentsPence(data.invoices, invoiceId);
   const isVoid = invoice.status === 'void';
   const correctionProps = {
     onClose: () => setEditedShift(null),

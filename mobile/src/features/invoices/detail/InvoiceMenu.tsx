@@ -1,4 +1,4 @@
-import { isInvoiceUnpaid } from '@locumfolio/domain';
+import { canChaseInvoice, isInvoiceUnpaid } from '@locumfolio/domain';
 import Ban from 'lucide-react-native/icons/ban';
 import BellRing from 'lucide-react-native/icons/bell-ring';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
@@ -19,7 +19,7 @@ export function InvoiceMenu({ invoice, commands }: InvoiceCommandProps) {
       title={invoice.number}
       items={[
         isLive && invoice.status !== 'draft' && { label: 'E-mail a copy', icon: Send, onPress: commands.sendInvoice },
-        invoice.status === 'sent' && { label: 'Send a reminder', icon: BellRing, onPress: commands.openChase },
+        canChaseInvoice(invoice) && { label: 'Send a reminder', icon: BellRing, onPress: commands.openChase },
         isUnpaid && {
           label: 'Record a payment',
           description: 'Part of this invoice, or several together',

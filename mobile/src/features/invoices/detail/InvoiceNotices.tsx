@@ -1,4 +1,5 @@
 import {
+  canChaseInvoice,
   findLatestReissue,
   findReplacedInvoice,
   formatDate,
@@ -27,7 +28,7 @@ export function InvoiceNotices({ invoice, commands }: InvoiceCommandProps) {
   const chaseText = lastChasedDate ? `Last chased on ${formatDate(lastChasedDate)}` : 'Not chased yet';
   return (
     <>
-      {(isOverdue || (invoice.status === 'sent' && lastChasedDate !== null)) && (
+      {(isOverdue || (canChaseInvoice(invoice) && lastChasedDate !== null)) && (
         <RowGroup>
           <ListRow
             leading={<IconTile icon={BellRing} tone={isOverdue ? 'danger' : 'primary'} />}
