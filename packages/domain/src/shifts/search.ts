@@ -1,4 +1,3 @@
-import { memoize } from 'es-toolkit';
 import { formatMonth } from '../core/dates';
 import { listSearchWords } from '../core/text';
 import type { AccountData } from '../records/accountData';
@@ -15,6 +14,11 @@ export interface ShiftFilter {
 
 function containsWord(text: string, word: string): boolean {
   return text.length >= word.length && text.toLowerCase().includes(word);
+}
+
+function findPracticeIds(practices: AccountData['practices'], word: string): Set<string> {
+  const matches = [...practices.values()].filter(practice => containsWord(practice.name, word));
+  return new Set(matches.map(practice => practice.id));
 }
 
 /** Tests the text that belongs to `shift` alone. */
@@ -38,18 +42,15 @@ export function filterShifts(
   { practiceId, status, query = '' }: ShiftFilter,
 ): readonly Shift[] {
   // A practice's name and a month's name are each tested once per word, not once per shift.
-  const words = listSearchWords(query).map(word => ({
-    word,
-    isInPracticeName: memoize((id: string) => containsWord(practices.get(id)?.name ?? '', word)),
-  }));
+  const words = listSearchWords(query).map(word => ({ word, practiceIds: findPracticeIds(practices, word) }));
 
   return joinMonths(shifts, month => {
     let matches = listShiftsInMonth(shifts, month);
     if (practiceId) matches = keepMatches(matches, shift => shift.practiceId === practiceId);
     if (status) matches = keepMatches(matches, shift => shift.status === status);
-    for (const { word, isInPracticeName } of words) {
+    for (const { word, practiceIds } of words) {
       if (containsWord(formatMonth(month), word)) continue;
-      matches = keepMatches(matches, shift => isInPracticeName(shift.practiceId) || hasOwnWord(shift, word));
+      matches = keepMatches(matches, shift => practiceIds.has(shift.practiceId) || hasOwnWord(shift, word));
     }
     return matches;
   });
