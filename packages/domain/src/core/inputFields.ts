@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import { formatPence, MAX_PENCE, parsePence } from './money';
+import { formatNumber } from './text';
 
 // Building blocks of form schemas. Each takes the text as typed and reports problems in the user's words.
 
@@ -29,7 +30,7 @@ export function createOptionalInput<Value>(input: z.ZodType<Value, string>) {
 }
 
 export function createWholeNumberInput(min: number, max: number) {
-  const message = `Enter a whole number from ${min} to ${max.toLocaleString('en-GB')}`;
+  const message = `Enter a whole number from ${min} to ${formatNumber(max)}`;
   return createParsedInput(text => (/^\d+$/.test(text.trim()) ? Number(text) : null), message).pipe(
     z.number().min(min, message).max(max, message),
   );

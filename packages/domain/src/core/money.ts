@@ -1,3 +1,5 @@
+import { groupDigits } from './text';
+
 /** The largest amount that a record stores: £10,000,000.00. */
 export const MAX_PENCE = 1_000_000_000;
 
@@ -33,6 +35,6 @@ export function formatPenceAsDecimal(amountPence: number): string {
 
 /** Formats an amount for display: `£1,250.50`, `−£200.00`. */
 export function formatPence(amountPence: number): string {
-  const groupedAmount = formatPenceAsDecimal(Math.abs(amountPence)).replace(/\B(?=(\d{3})+\.)/g, ',');
+  const groupedAmount = groupDigits(formatPenceAsDecimal(Math.abs(amountPence)));
   return `${amountPence < 0 ? MINUS_SIGN : ''}£${groupedAmount}`;
 }

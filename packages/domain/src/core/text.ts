@@ -1,6 +1,16 @@
+/** Adds thousands separators to the whole part of a decimal number. `toLocaleString` is far slower. */
+export function groupDigits(decimal: string): string {
+  return decimal.replace(/\d+/, wholePart => wholePart.replace(/\B(?=(\d{3})+$)/g, ','));
+}
+
+/** Formats as `1,200` or `1,200.125`, with at most three decimal places. */
+export function formatNumber(value: number): string {
+  return groupDigits(String(Number(value.toFixed(3))));
+}
+
 /** Formats as `1 shift` or `1,200 shifts`. */
 export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
-  return `${count.toLocaleString('en-GB')} ${count === 1 ? singular : plural}`;
+  return `${formatNumber(count)} ${count === 1 ? singular : plural}`;
 }
 
 /** Returns the words of `query` in lower case. */

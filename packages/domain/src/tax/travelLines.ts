@@ -1,4 +1,4 @@
-import { formatCount } from '../core/text';
+import { formatCount, formatNumber } from '../core/text';
 import type { AmountLine } from '../pension/amountLines';
 import { getMileageTable } from './taxRates';
 import type { TaxYearSummary } from './taxYearSummary';
@@ -8,7 +8,7 @@ function describeMileage({ taxYear, businessMiles }: TaxYearSummary): string {
   const milesText = formatCount(businessMiles, 'mile');
   return businessMiles <= thresholdMiles
     ? `${milesText} at ${higherRatePence}p`
-    : `${milesText}: ${higherRatePence}p for the first ${thresholdMiles.toLocaleString('en-GB')}, then ${lowerRatePence}p`;
+    : `${milesText}: ${higherRatePence}p for the first ${formatNumber(thresholdMiles)}, then ${lowerRatePence}p`;
 }
 
 /** Returns the two parts of the car and travel box. */
