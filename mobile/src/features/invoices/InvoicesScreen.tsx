@@ -52,25 +52,31 @@ export function InvoicesScreen({ route }: ScreenProps<'Invoices'>) {
     updateParams({ filter: 'all' });
   }
 
-  const emptyState =
-    invoices.size === 0 ? (
-      <EmptyState
-        icon={FileText}
-        title="No invoices yet"
-        message="Choose a practice, select the shifts you’ve worked there, and your invoice is ready to send."
-      >
-        <Button label="New invoice" icon={Plus} onPress={() => navigation.navigate('NewInvoice')} />
-      </EmptyState>
-    ) : (
-      <EmptyState
-        icon={SearchX}
-        tone="neutral"
-        title={query ? 'No matching invoices' : `No ${filter} invoices`}
-        message={query ? 'Search by invoice number, practice or amount.' : 'Your other invoices are under All.'}
-      >
-        <Button label="Show all invoices" variant="secondary" onPress={showAllInvoices} />
-      </EmptyState>
+  if (invoices.size === 0) {
+    return (
+      <TabPage title="Invoices">
+        <ReadyToInvoiceCard />
+        <EmptyState
+          icon={FileText}
+          title="No invoices yet"
+          message="Choose a practice, select the shifts you’ve worked there, and your invoice is ready to send."
+        >
+          <Button label="New invoice" icon={Plus} onPress={() => navigation.navigate('NewInvoice')} />
+        </EmptyState>
+      </TabPage>
     );
+  }
+
+  const emptyState = (
+    <EmptyState
+      icon={SearchX}
+      tone="neutral"
+      title={query ? 'No matching invoices' : `No ${filter} invoices`}
+      message={query ? 'Search by invoice number, practice or amount.' : 'Your other invoices are under All.'}
+    >
+      <Button label="Show all invoices" variant="secondary" onPress={showAllInvoices} />
+    </EmptyState>
+  );
 
   return (
     <TabPage
@@ -78,17 +84,15 @@ export function InvoicesScreen({ route }: ScreenProps<'Invoices'>) {
       scroll={false}
       detail={selectedId === undefined ? undefined : <InvoicePane key={selectedId} invoiceId={selectedId} />}
       actions={
-        invoices.size > 0 && (
-          <>
-            {!isWide && <SearchToggle isOpen={query !== null} onPress={() => setQuery(query === null ? '' : null)} />}
-            <IconButton
-              icon={Plus}
-              label="New invoice"
-              variant="primary"
-              onPress={() => navigation.navigate('NewInvoice')}
-            />
-          </>
-        )
+        <>
+          {!isWide && <SearchToggle isOpen={query !== null} onPress={() => setQuery(query === null ? '' : null)} />}
+          <IconButton
+            icon={Plus}
+            label="New invoice"
+            variant="primary"
+            onPress={() => navigation.navigate('NewInvoice')}
+          />
+        </>
       }
     >
       <List
@@ -100,21 +104,19 @@ export function InvoicesScreen({ route }: ScreenProps<'Invoices'>) {
                 <OutstandingLink />
               </>
             )}
-            {invoices.size > 0 && (isWide || query !== null) && (
+            {(isWide || query !== null) && (
               <SearchField label="Search invoices" value={query ?? ''} onChange={setQuery} autoFocus={!isWide} />
             )}
-            {invoices.size > 0 && (
-              <ChipRow>
-                {FILTERS.map(option => (
-                  <Chip
-                    key={option}
-                    label={option === 'all' ? 'All' : INVOICE_STATUS_APPEARANCES[option].label}
-                    isSelected={option === filter}
-                    onPress={() => updateParams({ filter: option })}
-                  />
-                ))}
-              </ChipRow>
-            )}
+            <ChipRow>
+              {FILTERS.map(option => (
+                <Chip
+                  key={option}
+                  label={option === 'all' ? 'All' : INVOICE_STATUS_APPEARANCES[option].label}
+                  isSelected={option === filter}
+                  onPress={() => updateParams({ filter: option })}
+                />
+              ))}
+            </ChipRow>
           </>
         }
         data={rows}
