@@ -1,6 +1,7 @@
 import {
   formatCount,
   formatMonth,
+  formatNumber,
   FREE_INVOICE_COUNT,
   FREE_SHIFTS_PER_MONTH,
   getMonth,
@@ -32,7 +33,7 @@ function UsageMeter({ label, usedCount, limit }: { label: string; usedCount: num
         <Text variant="caption" color="textSecondary">
           {label}
         </Text>
-        <Text variant="captionStrong">{`${usedCount.toLocaleString('en-GB')} of ${limit}`}</Text>
+        <Text variant="captionStrong">{`${formatNumber(usedCount)} of ${limit}`}</Text>
       </Row>
       <ProgressBar
         label={label}

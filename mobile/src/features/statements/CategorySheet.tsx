@@ -1,6 +1,7 @@
 import {
   EXPENSE_CATEGORIES,
   formatClassification,
+  formatNumber,
   TRAVEL_TYPES,
   type ExpenseClassification,
   type ImportCandidate,
@@ -52,7 +53,7 @@ export function CategorySheet({ title, rows, merchantRows = [], current, onChoos
         hasOtherRows && (
           <RowGroup>
             <SwitchRow
-              label={`Use for all ${merchantRows.length.toLocaleString('en-GB')} from this merchant`}
+              label={`Use for all ${formatNumber(merchantRows.length)} from this merchant`}
               value={appliesToMerchant}
               onChange={setAppliesToMerchant}
             />
