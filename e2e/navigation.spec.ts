@@ -26,6 +26,15 @@ test('a shift is logged, invoiced and paid by keyboard alone @wide', async ({ pa
   await expect(page.getByText('£409.00 received').first()).toBeVisible();
 });
 
+test('the Tab key skips the tabs that are hidden', async ({ page, openAccount }) => {
+  await openAccount();
+  await page.getByRole('tab', { name: 'Finance' }).click();
+  await page.getByRole('tab', { name: 'Shifts' }).click();
+  await getButton(page, 'Import from calendar').focus();
+  await page.keyboard.press('Tab');
+  await expect(page.getByRole('tab', { name: 'Home' })).toBeFocused();
+});
+
 test('browser Back returns to the previous tab', async ({ page, openAccount }) => {
   await openAccount();
   await page.getByRole('tab', { name: 'Shifts' }).click();

@@ -71,6 +71,23 @@ test('keeps a long diary virtualised and in position behind the editor', async (
   expect(await page.getByRole('button', { name: /Logged$/ }).count()).toBeLessThan(dailyShifts.length / 2);
 });
 
+test('keeps the month’s heading above its rows while scrolling', async ({ page, openAccount }) => {
+  await openAccount({ shifts: dailyShifts });
+  await page.getByRole('tab', { name: 'Shifts' }).click();
+  await page.getByRole('button', { name: /^Sat 9 Jan,/ }).hover();
+  await page.mouse.wheel(0, 2000);
+  await expect(page.getByRole('button', { name: /^Thu 10 Dec,/ })).toBeInViewport();
+  await expect(page.getByRole('heading', { name: 'December 2026' })).toBeInViewport();
+});
+
+test('reaches rows beyond the viewport with the Tab key', async ({ page, openAccount }) => {
+  await openAccount({ shifts: dailyShifts });
+  await page.getByRole('tab', { name: 'Shifts' }).click();
+  await page.getByRole('button', { name: /^Sat 9 Jan,/ }).focus();
+  for (let pressCount = 0; pressCount < 30; pressCount++) await page.keyboard.press('Tab', { delay: 30 });
+  await expect(page.getByRole('button', { name: /^Thu 10 Dec,/ })).toBeFocused();
+});
+
 test('scrolls to a shift that was saved far from today', async ({ page, openAccount }) => {
   await openAccount({ shifts: dailyShifts });
   await page.goto('/shifts');

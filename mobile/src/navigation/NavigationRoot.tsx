@@ -31,7 +31,7 @@ function isTablet(): boolean {
 export function useStackedScreenOptions(): (isForm?: boolean) => NativeStackNavigationOptions {
   const isWide = useIsWide();
   return isForm => {
-    // Browsers keep the covered screen laid out: under `display: none`, FlashList measures 0 and mounts every row.
+    // Browsers keep the covered screen laid out: under `display: none`, a list would lose its rows and its offset.
     // Tablets use one presentation at every width, because iOS cannot change it for a screen that is already open.
     if (isWide || isTablet() || Platform.OS === 'web')
       return { presentation: 'containedTransparentModal', animation: 'fade' };

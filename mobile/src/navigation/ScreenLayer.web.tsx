@@ -1,6 +1,6 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useEffect, useRef, type CSSProperties, type FocusEvent, type KeyboardEvent, type ReactNode } from 'react';
-import { useIsWide } from '../ui';
+import { useIsCovered } from './useIsCovered.web';
 
 const LAYER_STYLE: CSSProperties = {
   display: 'flex',
@@ -13,6 +13,8 @@ const LAYER_STYLE: CSSProperties = {
 };
 // Unlike `display: none` and `inert`, this keeps the screen's styles and layout, so showing it again costs only a paint.
 const HIDDEN_LAYER_STYLE: CSSProperties = { ...LAYER_STYLE, contentVisibility: 'hidden' };
+// Safari has had it since version 18.
+const HAS_CONTENT_VISIBILITY = CSS.supports('content-visibility', 'hidden');
 
 interface Props {
   children: ReactNode;
@@ -24,8 +26,7 @@ interface Props {
 export function ScreenLayer({ children, isDismissible, isHidden }: Props) {
   const navigation = useNavigation();
   const isFocused = useIsFocused();
-  // A stacked screen fills a narrow window, but leaves the screen beneath it in view in a wide one.
-  const isInvisible = (!useIsWide() && !isFocused) || isHidden;
+  const isInvisible = useIsCovered() || isHidden;
   const layerRef = useRef<HTMLDivElement>(null);
   const lastFocusedRef = useRef<HTMLElement | null>(null);
 
@@ -48,7 +49,7 @@ export function ScreenLayer({ children, isDismissible, isHidden }: Props) {
   return (
     <div
       ref={layerRef}
-      inert={!isFocused && !isInvisible}
+      inert={!isFocused && !(isInvisible && HAS_CONTENT_VISIBILITY)}
       tabIndex={-1}
       style={isInvisible ? HIDDEN_LAYER_STYLE : LAYER_STYLE}
       onFocus={handleFocus}
