@@ -9,16 +9,16 @@ export interface MailMessage {
 }
 
 export interface Mailer {
-  send(message: MailMessage): Promise<void>;
+  sendMessage(message: MailMessage): Promise<void>;
 }
 
 /** Files addressed by a directory and a name within it. */
 export interface ObjectStore {
-  write(directory: string, name: string, bytes: Buffer): Promise<void>;
+  writeObject(directory: string, name: string, bytes: Buffer): Promise<void>;
   /** Resolves with null when there is no such file. */
-  read(directory: string, name: string): Promise<Buffer | null>;
+  readObject(directory: string, name: string): Promise<Buffer | null>;
   /** Succeeds when there is no such file. */
-  delete(directory: string, name: string): Promise<void>;
+  deleteObject(directory: string, name: string): Promise<void>;
   deleteDirectory(directory: string): Promise<void>;
   listNames(directory: string): Promise<string[]>;
 }

@@ -69,7 +69,7 @@ describe('session', () => {
   describe('when the session has ended because the account was deleted', () => {
     async function endSession({ isServerReachable }: { isServerReachable: boolean }) {
       const app = await renderApp({ records: { shifts: [createTestShift()] } });
-      await app.services.receiptFiles.write(TEST_USER_ID, 'receipt.jpg', new Uint8Array(1));
+      await app.services.receiptFiles.writeReceipt(TEST_USER_ID, 'receipt.jpg', new Uint8Array(1));
       if (!isServerReachable) {
         jest.mocked(app.services.auth.isAccountDeleted).mockRejectedValueOnce(new BackendError('unreachable', ''));
       }
@@ -81,7 +81,7 @@ describe('session', () => {
     it('erases the local records and receipts', async () => {
       const app = await endSession({ isServerReachable: true });
       expect((await app.localStore.readAll()).shifts).toEqual([]);
-      expect(await app.services.receiptFiles.read(TEST_USER_ID, 'receipt.jpg')).toBeNull();
+      expect(await app.services.receiptFiles.readReceipt(TEST_USER_ID, 'receipt.jpg')).toBeNull();
     });
 
     it('keeps the local records while the server cannot confirm it', async () => {

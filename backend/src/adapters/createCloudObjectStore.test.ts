@@ -11,11 +11,11 @@ function createStoreWithDownloadError(code: number) {
 }
 
 it('reads a missing file as null', async () => {
-  expect(await createStoreWithDownloadError(404).read('directory', 'a.jpg')).toBeNull();
+  expect(await createStoreWithDownloadError(404).readObject('directory', 'a.jpg')).toBeNull();
 });
 
 it('does not report a failed read as a missing file', async () => {
-  await expect(createStoreWithDownloadError(503).read('directory', 'a.jpg')).rejects.toThrow('HTTP 503');
+  await expect(createStoreWithDownloadError(503).readObject('directory', 'a.jpg')).rejects.toThrow('HTTP 503');
 });
 
 it('lists names without their directory', async () => {

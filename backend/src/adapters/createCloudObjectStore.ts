@@ -10,10 +10,10 @@ function isNotFoundError(error: unknown): boolean {
 export function createCloudObjectStore(storage: Storage): ObjectStore {
   const getFile = (directory: string, name: string) => storage.bucket().file(`${directory}/${name}`);
   return {
-    async write(directory, name, bytes) {
+    async writeObject(directory, name, bytes) {
       await getFile(directory, name).save(bytes, { resumable: false });
     },
-    async read(directory, name) {
+    async readObject(directory, name) {
       try {
         const [bytes] = await getFile(directory, name).download();
         return bytes;
@@ -22,7 +22,7 @@ export function createCloudObjectStore(storage: Storage): ObjectStore {
         throw error;
       }
     },
-    async delete(directory, name) {
+    async deleteObject(directory, name) {
       await getFile(directory, name).delete({ ignoreNotFound: true });
     },
     async deleteDirectory(directory) {

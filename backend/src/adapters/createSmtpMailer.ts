@@ -10,7 +10,7 @@ export interface SmtpSettings {
 /** Takes a function, because a deployed secret is readable only during an invocation. */
 export function createSmtpMailer(getSettings: () => SmtpSettings): Mailer {
   return {
-    async send(message) {
+    async sendMessage(message) {
       const { url, from } = getSettings();
       await createTransport(url).sendMail({ ...message, from });
     },

@@ -29,7 +29,7 @@ export async function removeUnreferencedReceipts(context: BackendContext, userId
     } else if (unreferencedSince === undefined) {
       await marker.set({ since: context.getNow() });
     } else if (context.getNow() - unreferencedSince >= RECEIPT_RETENTION_MS) {
-      await context.objectStore.delete(directory, name);
+      await context.objectStore.deleteObject(directory, name);
       await marker.delete();
     }
   }

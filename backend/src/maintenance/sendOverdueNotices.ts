@@ -20,7 +20,7 @@ export async function sendOverdueNotices(context: BackendContext, userId: string
     if ((await notice.get()).exists) continue;
 
     // Recorded after sending, so that the next run retries a failed delivery.
-    await context.mailer.send(createOverdueEmail(profile.email, invoice, getInvoiceBalancePence(invoice)));
+    await context.mailer.sendMessage(createOverdueEmail(profile.email, invoice, getInvoiceBalancePence(invoice)));
     await notice.set({ sentAt: context.getNow() });
   }
 }

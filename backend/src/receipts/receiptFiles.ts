@@ -30,7 +30,7 @@ export async function uploadReceipt(
   if (!bytes.subarray(0, JPEG_SIGNATURE.length).equals(JPEG_SIGNATURE)) {
     throw createRefusal('invalid-argument', 'jpegBase64 has no JPEG signature', 'This receipt isn’t a photo.');
   }
-  await objectStore.write(getReceiptDirectory(userId), receiptPath, bytes);
+  await objectStore.writeObject(getReceiptDirectory(userId), receiptPath, bytes);
 }
 
 /** Returns the image as base64, or null when the user has no such file. */
@@ -40,6 +40,6 @@ export async function downloadReceipt(
   receiptPath: string,
 ): Promise<string | null> {
   assertAccountActive(await readHead(firestore, userId));
-  const bytes = await objectStore.read(getReceiptDirectory(userId), receiptPath);
+  const bytes = await objectStore.readObject(getReceiptDirectory(userId), receiptPath);
   return bytes?.toString('base64') ?? null;
 }

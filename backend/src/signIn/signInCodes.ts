@@ -75,7 +75,7 @@ export async function requestSignInCode(context: BackendContext, email: string, 
     attemptCount: 0,
   });
   try {
-    await context.mailer.send(createSignInEmail(email, code));
+    await context.mailer.sendMessage(createSignInEmail(email, code));
   } catch (error) {
     logger.error('Failed to send a sign-in code', error);
     const userMessage = 'We couldn’t send an e-mail to that address. Check it and try again.';

@@ -38,7 +38,7 @@ export function createTestBackend() {
   const sentMessages: MailMessage[] = [];
   const rejectedAddresses = new Set<string>();
   const mailer = {
-    async send(message: MailMessage) {
+    async sendMessage(message: MailMessage) {
       if (rejectedAddresses.has(message.to)) throw new Error('550 Mailbox unavailable');
       sentMessages.push(message);
     },

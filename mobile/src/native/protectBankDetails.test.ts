@@ -45,17 +45,17 @@ beforeEach(async () => {
   memoryKeychain.items.clear();
   database = createMemoryLocalStore();
   store = protectBankDetails(database, 'user-1');
-  await store.write({ put: { profile: [OLD_PROFILE] } });
+  await store.writeRows({ put: { profile: [OLD_PROFILE] } });
 });
 
 it('writes no bank detail of any profile copy to the database', async () => {
-  await store.write({ put: ROWS_WITH_EVERY_PROFILE_COPY });
+  await store.writeRows({ put: ROWS_WITH_EVERY_PROFILE_COPY });
 
   expect(JSON.stringify(await database.readAll())).not.toMatch(/Payee|"(1{6,8}|2{6,8})"/);
 });
 
 it('reads back every profile copy unchanged', async () => {
-  await store.write({ put: ROWS_WITH_EVERY_PROFILE_COPY });
+  await store.writeRows({ put: ROWS_WITH_EVERY_PROFILE_COPY });
 
   const { profile, outbox, conflicts } = await readAfterRestart();
 
@@ -65,25 +65,25 @@ it('reads back every profile copy unchanged', async () => {
 it('keeps the old details when the app stops between the keychain and database writes', async () => {
   database.isFailing = true;
 
-  await expect(store.write({ put: { profile: [NEW_PROFILE] } })).rejects.toThrow('write failed');
+  await expect(store.writeRows({ put: { profile: [NEW_PROFILE] } })).rejects.toThrow('write failed');
   expect((await readAfterRestart()).profile).toEqual([OLD_PROFILE]);
 });
 
 it('leaves the database unchanged when the keychain refuses the write', async () => {
   jest.spyOn(memoryKeychain, 'setGenericPassword').mockRejectedValue(new Error('E_STORAGE_ACCESS_ERROR'));
 
-  await expect(store.write({ put: { profile: [NEW_PROFILE] } })).rejects.toThrow('E_STORAGE_ACCESS_ERROR');
+  await expect(store.writeRows({ put: { profile: [NEW_PROFILE] } })).rejects.toThrow('E_STORAGE_ACCESS_ERROR');
   expect((await readAfterRestart()).profile).toEqual([OLD_PROFILE]);
 });
 
 it('adds no keychain item for an edit to another field', async () => {
-  await store.write({ put: { profile: [{ ...OLD_PROFILE, nextInvoiceNumber: 43 }] } });
+  await store.writeRows({ put: { profile: [{ ...OLD_PROFILE, nextInvoiceNumber: 43 }] } });
 
   expect(memoryKeychain.items.size).toBe(1);
 });
 
 it('removes replaced details from the keychain at the next start', async () => {
-  await store.write({ put: { profile: [NEW_PROFILE] } });
+  await store.writeRows({ put: { profile: [NEW_PROFILE] } });
   await readAfterRestart();
 
   expect([...memoryKeychain.items.values()]).toEqual([expect.stringContaining('New Payee')]);
@@ -96,7 +96,7 @@ it('rejects the read when the keychain item is missing', async () => {
 });
 
 it("erases only this account's details", async () => {
-  await protectBankDetails(createMemoryLocalStore(), 'user-10').write({ put: { profile: [NEW_PROFILE] } });
+  await protectBankDetails(createMemoryLocalStore(), 'user-10').writeRows({ put: { profile: [NEW_PROFILE] } });
   await store.close({ erase: true });
 
   expect([...memoryKeychain.items.values()]).toEqual([expect.stringContaining('New Payee')]);

@@ -84,8 +84,8 @@ export function protectBankDetails(store: LocalStore, userId: string): LocalStor
       return rows;
     },
 
-    async write({ put = {}, remove }) {
-      await store.write({ put: await convertProfiles(put, storeBankDetails), remove });
+    async writeRows({ put = {}, remove }) {
+      await store.writeRows({ put: await convertProfiles(put, storeBankDetails), remove });
     },
 
     async close(options) {

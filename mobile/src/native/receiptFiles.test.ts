@@ -9,38 +9,38 @@ beforeEach(() => memoryFileSystem.reset());
 
 it('reads back every byte of a receipt that spans several write slices', async () => {
   const bytes = Uint8Array.from({ length: 1_200_001 }, (_, index) => index % 251);
-  await receiptFiles.write('user-1', 'a.jpg', bytes);
+  await receiptFiles.writeReceipt('user-1', 'a.jpg', bytes);
 
-  expect(Buffer.from(bytes).equals((await receiptFiles.read('user-1', 'a.jpg'))!)).toBe(true);
+  expect(Buffer.from(bytes).equals((await receiptFiles.readReceipt('user-1', 'a.jpg'))!)).toBe(true);
 });
 
 it('replaces an existing receipt', async () => {
-  await receiptFiles.write('user-1', 'a.jpg', Uint8Array.of(1));
-  await receiptFiles.write('user-1', 'a.jpg', JPEG_BYTES);
+  await receiptFiles.writeReceipt('user-1', 'a.jpg', Uint8Array.of(1));
+  await receiptFiles.writeReceipt('user-1', 'a.jpg', JPEG_BYTES);
 
-  expect(await receiptFiles.read('user-1', 'a.jpg')).toEqual(JPEG_BYTES);
+  expect(await receiptFiles.readReceipt('user-1', 'a.jpg')).toEqual(JPEG_BYTES);
 });
 
 it('leaves no readable receipt when the disk fills during a write', async () => {
   jest.spyOn(memoryFileSystem, 'appendFile').mockRejectedValue(new Error('ENOSPC'));
 
-  await expect(receiptFiles.write('user-1', 'a.jpg', JPEG_BYTES)).rejects.toThrow('ENOSPC');
-  expect(await receiptFiles.read('user-1', 'a.jpg')).toBeNull();
+  await expect(receiptFiles.writeReceipt('user-1', 'a.jpg', JPEG_BYTES)).rejects.toThrow('ENOSPC');
+  expect(await receiptFiles.readReceipt('user-1', 'a.jpg')).toBeNull();
 });
 
 it("clears one account's receipts and keeps another's", async () => {
-  await receiptFiles.write('user-1', 'a.jpg', JPEG_BYTES);
-  await receiptFiles.write('user-2', 'a.jpg', JPEG_BYTES);
-  await receiptFiles.clear('user-1');
+  await receiptFiles.writeReceipt('user-1', 'a.jpg', JPEG_BYTES);
+  await receiptFiles.writeReceipt('user-2', 'a.jpg', JPEG_BYTES);
+  await receiptFiles.deleteReceipts('user-1');
 
-  expect(await receiptFiles.read('user-1', 'a.jpg')).toBeNull();
-  expect(await receiptFiles.read('user-2', 'a.jpg')).toEqual(JPEG_BYTES);
+  expect(await receiptFiles.readReceipt('user-1', 'a.jpg')).toBeNull();
+  expect(await receiptFiles.readReceipt('user-2', 'a.jpg')).toEqual(JPEG_BYTES);
 });
 
 it('clears an account that has no receipts', async () => {
-  await expect(receiptFiles.clear('user-1')).resolves.toBeUndefined();
+  await expect(receiptFiles.deleteReceipts('user-1')).resolves.toBeUndefined();
 });
 
 it("refuses a path outside the account's directory", async () => {
-  await expect(receiptFiles.read('user-1', '../../user-2/receipts/a.jpg')).rejects.toThrow('pattern');
+  await expect(receiptFiles.readReceipt('user-1', '../../user-2/receipts/a.jpg')).rejects.toThrow('pattern');
 });

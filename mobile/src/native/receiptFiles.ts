@@ -8,7 +8,7 @@ function getFilePath(userId: string, receiptPath: string): string {
 }
 
 export const receiptFiles: ReceiptFiles = {
-  async write(userId, receiptPath, jpegBytes) {
+  async writeReceipt(userId, receiptPath, jpegBytes) {
     const filePath = getFilePath(userId, receiptPath);
     // Written under another name first, so that an interrupted write is never uploaded as a whole image.
     const partialFilePath = `${filePath}.partial`;
@@ -18,10 +18,10 @@ export const receiptFiles: ReceiptFiles = {
     await RNFS.moveFile(partialFilePath, filePath);
   },
 
-  async read(userId, receiptPath) {
+  async readReceipt(userId, receiptPath) {
     const filePath = getFilePath(userId, receiptPath);
     return (await RNFS.exists(filePath)) ? readBytes(filePath) : null;
   },
 
-  clear: userId => deletePath(getAccountDirectory(userId, 'receipts')),
+  deleteReceipts: userId => deletePath(getAccountDirectory(userId, 'receipts')),
 };

@@ -101,9 +101,9 @@ describe('composeEmail', () => {
 
 it("shares a writer's chunks as one file", async () => {
   const writer = await sharing.createFileWriter('export.zip', 'application/zip');
-  await writer.append(Buffer.from('first,'));
-  await writer.append(Buffer.from('second'));
-  await writer.share();
+  await writer.appendBytes(Buffer.from('first,'));
+  await writer.appendBytes(Buffer.from('second'));
+  await writer.shareFile();
 
   expect(readSharedFile(mockOpen.mock.lastCall[0].url)).toBe('first,second');
 });

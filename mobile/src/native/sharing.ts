@@ -68,8 +68,8 @@ export const sharing: SharingService = {
   async createFileWriter(name, mimeType) {
     const path = await writeShareFile({ name, bytes: new Uint8Array() });
     return {
-      append: bytes => appendBytes(path, bytes),
-      share: () => openShareSheet({ url: `file://${path}`, type: mimeType }),
+      appendBytes: bytes => appendBytes(path, bytes),
+      shareFile: () => openShareSheet({ url: `file://${path}`, type: mimeType }),
     };
   },
 

@@ -17,9 +17,9 @@ describeLocalStoreContract(openStore);
 it('reads every row of several pages, past a page whose rows were all removed', async () => {
   const store = await openStore('many-rows');
   const rows = range(3 * ROW_IDS_PER_PAGE + 1).map(index => ({ id: `row-${index}`, value: index }));
-  await store.write({ put: { deviceValues: rows } });
+  await store.writeRows({ put: { deviceValues: rows } });
   const removedRows = rows.splice(ROW_IDS_PER_PAGE, ROW_IDS_PER_PAGE);
-  await store.write({ remove: { deviceValues: removedRows.map(row => row.id) } });
+  await store.writeRows({ remove: { deviceValues: removedRows.map(row => row.id) } });
   expect((await store.readAll()).deviceValues).toEqual(rows);
   await store.close();
 });

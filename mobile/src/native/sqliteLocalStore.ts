@@ -56,7 +56,7 @@ export async function openSqliteLocalStore(
   }
   return {
     readAll: () => readAll(database),
-    write: write => writeRows(database, write),
+    writeRows: write => writeRows(database, write),
     close(options) {
       if (options?.erase) database.delete();
       else database.close();

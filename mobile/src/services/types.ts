@@ -89,8 +89,8 @@ export interface EmailDraft {
 
 /** A file written in chunks, so that a large archive is never held in memory whole. */
 export interface FileWriter {
-  append(bytes: Uint8Array): Promise<void>;
-  share(): Promise<ShareOutcome>;
+  appendBytes(bytes: Uint8Array): Promise<void>;
+  shareFile(): Promise<ShareOutcome>;
 }
 
 export interface SharingService {
@@ -116,16 +116,16 @@ export interface ImagePicker {
 
 /** Receipt images on this device, per account. `receiptPath` is the expense's field of that name. */
 export interface ReceiptFiles {
-  write(userId: string, receiptPath: string, jpegBytes: Uint8Array): Promise<void>;
-  read(userId: string, receiptPath: string): Promise<Uint8Array | null>;
-  clear(userId: string): Promise<void>;
+  writeReceipt(userId: string, receiptPath: string, jpegBytes: Uint8Array): Promise<void>;
+  readReceipt(userId: string, receiptPath: string): Promise<Uint8Array | null>;
+  deleteReceipts(userId: string): Promise<void>;
 }
 
 /** Receipt images on the server, for the signed-in user. Methods reject with `BackendError`. */
 export interface ReceiptApi {
-  upload(receiptPath: string, jpegBytes: Uint8Array): Promise<void>;
+  uploadReceipt(receiptPath: string, jpegBytes: Uint8Array): Promise<void>;
   /** Resolves with null when the server has no such file. */
-  download(receiptPath: string): Promise<Uint8Array | null>;
+  downloadReceipt(receiptPath: string): Promise<Uint8Array | null>;
 }
 
 export interface PdfService {

@@ -54,7 +54,7 @@ export async function openAccount(services: Services, session: Session): Promise
     await engine.close(options);
     if (!options?.erase) return;
     await Promise.all([
-      services.receiptFiles.clear(userId),
+      services.receiptFiles.deleteReceipts(userId),
       services.sharing.clearCache(),
       services.notifications?.replaceSchedule([]),
     ]);

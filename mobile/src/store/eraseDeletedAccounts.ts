@@ -17,7 +17,7 @@ async function isDeletionConfirmed(services: Services, userId: string): Promise<
 export async function eraseDeletedAccounts(services: Services, getOpenUserId: () => string | undefined): Promise<void> {
   for (const userId of await services.listLocalUserIds()) {
     if (userId === getOpenUserId() || !(await isDeletionConfirmed(services, userId))) continue;
-    await services.receiptFiles.clear(userId);
+    await services.receiptFiles.deleteReceipts(userId);
     await services.sharing.clearCache();
     // An open account has already replaced the schedule with its own.
     if (getOpenUserId() === undefined) await services.notifications?.replaceSchedule([]);

@@ -53,7 +53,7 @@ export function useDispatch(): Dispatch {
       function commitAction() {
         const now = clock.now();
         const context = { now, today: convertToUkTime(now).date, createId: () => createId() };
-        return engine.commit(data => runAction(action, data, input, context));
+        return engine.commitAction(data => runAction(action, data, input, context));
       }
 
       let result = await commitAction();

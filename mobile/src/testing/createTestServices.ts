@@ -32,11 +32,11 @@ export function createTestServices(data: AccountData, overrides: ServiceOverride
     openLocalStore: async () => localStore,
     listLocalUserIds: async () => ((await localStore.readAll()).profile ?? []).map(profile => profile.id),
     createRemoteStore: () => server.createRemoteStore(),
-    receiptApi: { upload: jest.fn(async () => {}), download: jest.fn(async () => null) },
+    receiptApi: { uploadReceipt: jest.fn(async () => {}), downloadReceipt: jest.fn(async () => null) },
     receiptFiles: {
-      write: async (_userId, receiptPath, jpegBytes) => void receipts.set(receiptPath, jpegBytes),
-      read: async (_userId, receiptPath) => receipts.get(receiptPath) ?? null,
-      clear: async () => receipts.clear(),
+      writeReceipt: async (_userId, receiptPath, jpegBytes) => void receipts.set(receiptPath, jpegBytes),
+      readReceipt: async (_userId, receiptPath) => receipts.get(receiptPath) ?? null,
+      deleteReceipts: async () => receipts.clear(),
     },
     billing: {
       isPurchaseAvailable: true,
@@ -70,7 +70,7 @@ export function createTestServices(data: AccountData, overrides: ServiceOverride
     sharing: {
       shareFiles: jest.fn(async () => 'shared'),
       composeEmail: jest.fn(async () => 'shared'),
-      createFileWriter: jest.fn(async () => ({ append: async () => {}, share: async () => 'shared' })),
+      createFileWriter: jest.fn(async () => ({ appendBytes: async () => {}, shareFile: async () => 'shared' })),
       clearCache: jest.fn(async () => {}),
     },
     pdf: { createPdf: jest.fn(async html => new TextEncoder().encode(html)) },

@@ -25,9 +25,9 @@ export async function renderApp({ records, path, services, isSignedIn, width = 3
   const app = createTestServices(createTestAccount(records), services, isSignedIn);
 
   let rows = {};
-  const { write } = app.localStore;
-  app.localStore.write = async localWrite => {
-    await write(localWrite);
+  const { writeRows } = app.localStore;
+  app.localStore.writeRows = async localWrite => {
+    await writeRows(localWrite);
     rows = await app.localStore.readAll();
   };
 

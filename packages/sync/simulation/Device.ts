@@ -61,7 +61,7 @@ export class Device {
     const now = this.world.now + this.clockOffsetMs;
     const context = { now, today: convertToUkTime(now).date, createId: () => this.world.createId() };
     const result = action({ data, conflicts, flaggedIds, random, context, deletedRecords: this.deletedRecords });
-    if (!result?.ok || !(await this.getEngine().commit(() => result)).ok) return;
+    if (!result?.ok || !(await this.getEngine().commitAction(() => result)).ok) return;
 
     this.world.logEvent(`${this.name} ${name}`, this.lastWrite);
     history.recordAction(this.name, name, data, result.changes, this.lastWrite);
@@ -89,12 +89,12 @@ export class Device {
         lastActionId = rows.metadata?.[0]?.lastActionId ?? 0;
         return rows;
       },
-      write: async write => {
+      writeRows: async write => {
         const actionId = write.put?.metadata?.[0]?.lastActionId ?? lastActionId;
         const isUserEdit = actionId !== lastActionId;
         this.injectRandomCrash(isUserEdit);
         if (this.world.injectFault('failed local write', 0.02)) throw new Error('The disk is full');
-        await this.disk.write(write);
+        await this.disk.writeRows(write);
         lastActionId = actionId;
         this.lastWrite = write;
         if (write.put?.conflicts) this.world.logEvent(`${this.name} merged`, write);
@@ -119,11 +119,11 @@ export class Device {
   private createRemoteStore(): RemoteStore {
     const { world } = this;
     const store = world.server.createRemoteStore();
-    const pushRecords: RemoteStore['push'] = async (cursor, records) => {
+    const pushRecords: RemoteStore['pushRecords'] = async (cursor, records) => {
       if (cursor.revision === world.server.head.revision) {
         world.checkInvariant(() => assertImportsKeepServerCopy(world.history, world.server, this.name, records));
       }
-      const outcome = await store.push(cursor, records);
+      const outcome = await store.pushRecords(cursor, records);
       world.logEvent(`${this.name} pushed at revision ${cursor.revision}: ${outcome}`);
       if (outcome === 'stored') {
         world.history.recordPush(this.name, records, cursor.revision + 1);
@@ -136,7 +136,7 @@ export class Device {
       // Collections are read in parallel. Disturbing only one tears the pull and keeps the run deterministic.
       readPage: query =>
         query.kind === 'shifts' ? this.sendRequest(() => store.readPage(query)) : store.readPage(query),
-      push: (cursor, records) =>
+      pushRecords: (cursor, records) =>
         this.sendRequest(() => {
           if (!world.injectFault('delayed push', 0.08)) return pushRecords(cursor, records);
           world.delayedPushes.push(() => pushRecords(cursor, records));

@@ -33,7 +33,7 @@ export class ServerConnection {
     return callServer(() => this.store.readPage(query), TRANSFER_TIMEOUT_MS);
   }
 
-  push(cursor: SyncCursor, records: readonly KindedRecord[]): ReturnType<RemoteStore['push']> {
-    return callServer(() => this.store.push(cursor, records), TRANSFER_TIMEOUT_MS);
+  pushRecords(cursor: SyncCursor, records: readonly KindedRecord[]): ReturnType<RemoteStore['pushRecords']> {
+    return callServer(() => this.store.pushRecords(cursor, records), TRANSFER_TIMEOUT_MS);
   }
 }

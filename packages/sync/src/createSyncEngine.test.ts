@@ -8,7 +8,7 @@ import { createMemoryLocalStore, MemoryServer, openTestDevice, openTwoDevices, s
 
 const expense = createTestExpense();
 
-describe('commit', () => {
+describe('commitAction', () => {
   it('keeps an offline edit and its outbox entry across a restart', async () => {
     const { phone } = await openTwoDevices();
     await phone.saveChanges({ expenses: [expense] });
@@ -19,8 +19,8 @@ describe('commit', () => {
 
   it('reports a failed write and publishes nothing', async () => {
     const { phone } = await openTwoDevices();
-    jest.spyOn(phone.localStore, 'write').mockRejectedValue(new Error('The disk is full'));
-    const result = await phone.engine.commit(() => acceptChanges({ expenses: [expense] }));
+    jest.spyOn(phone.localStore, 'writeRows').mockRejectedValue(new Error('The disk is full'));
+    const result = await phone.engine.commitAction(() => acceptChanges({ expenses: [expense] }));
     expect(result).toMatchObject({ ok: false, error: { kind: 'storageFailed' } });
     expect(phone.getData().expenses.size).toBe(0);
   });
@@ -28,7 +28,7 @@ describe('commit', () => {
   it('runs simultaneous edits one after the other', async () => {
     const { phone } = await openTwoDevices();
     const incrementCounter = () =>
-      phone.engine.commit(({ profile }) =>
+      phone.engine.commitAction(({ profile }) =>
         acceptChanges({ profile: { ...profile, nextInvoiceNumber: profile.nextInvoiceNumber + 1 } }),
       );
     await Promise.all(range(5).map(incrementCounter));
@@ -37,7 +37,7 @@ describe('commit', () => {
 
   it('writes only the changed record, its outbox entry and the metadata', async () => {
     const { phone } = await openTwoDevices({ expenses: range(50).map(() => createTestExpense()) });
-    const write = jest.spyOn(phone.localStore, 'write');
+    const write = jest.spyOn(phone.localStore, 'writeRows');
     await phone.saveChanges({ expenses: [expense] });
     expect(Object.values(write.mock.calls[0][0].put!).flat()).toHaveLength(3);
   });
@@ -142,7 +142,7 @@ describe('the phase', () => {
   it('becomes failed when a pull cannot be stored', async () => {
     const { server, phone } = await openTwoDevices();
     server.setEntitlement('free');
-    jest.spyOn(phone.localStore, 'write').mockRejectedValue(new Error('The disk is full'));
+    jest.spyOn(phone.localStore, 'writeRows').mockRejectedValue(new Error('The disk is full'));
     await phone.sync();
     expect(phone.getStatus().phase).toBe('failed');
   });
@@ -174,7 +174,7 @@ describe('polling', () => {
     const calls = [
       readHead.mockClear(),
       jest.spyOn(phone.remoteStore, 'readPage'),
-      jest.spyOn(phone.remoteStore, 'push'),
+      jest.spyOn(phone.remoteStore, 'pushRecords'),
     ];
     await jest.advanceTimersByTimeAsync(POLL_INTERVAL_MS);
     expect(calls.map(({ mock }) => mock.calls.length)).toEqual([1, 0, 0]);

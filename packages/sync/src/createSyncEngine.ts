@@ -110,7 +110,7 @@ export async function createSyncEngine({
       listeners.add(listener);
       return () => listeners.delete(listener);
     },
-    commit: commitEdit,
+    commitAction: commitEdit,
     dismissConflicts: async conflictIds =>
       (await storeUserWrite(() => ({ remove: { conflicts: [...conflictIds] } }))) ?? acceptChanges({}),
     setDeviceValue: (key, value) => replica.runTransaction(() => ({ put: { deviceValues: [{ id: key, value }] } })),

@@ -49,7 +49,7 @@ export interface SyncEngine {
    * Runs `computeChanges` on the latest records, writes its changes and their outbox entries in one local
    * transaction, then publishes them. A failed write resolves with a `storageFailed` error.
    */
-  commit<Value>(computeChanges: (data: AccountData) => ActionResult<Value>): Promise<ActionResult<Value>>;
+  commitAction<Value>(computeChanges: (data: AccountData) => ActionResult<Value>): Promise<ActionResult<Value>>;
   dismissConflicts(conflictIds: readonly string[]): Promise<ActionResult>;
   /** Stores `value` under `key` in `deviceValues`. */
   setDeviceValue(key: string, value: unknown): Promise<void>;

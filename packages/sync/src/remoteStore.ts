@@ -46,5 +46,5 @@ export interface RemoteStore {
    * In one transaction: checks that the head equals `cursor`, increments it, and stores `records` with the new
    * revision. `rejected` means that nothing was stored, because the head moved or because a write was refused.
    */
-  push(cursor: SyncCursor, records: readonly KindedRecord[]): Promise<'stored' | 'rejected'>;
+  pushRecords(cursor: SyncCursor, records: readonly KindedRecord[]): Promise<'stored' | 'rejected'>;
 }

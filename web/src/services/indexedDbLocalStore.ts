@@ -79,7 +79,7 @@ export async function openIndexedDbLocalStore(userId: string): Promise<LocalStor
       knownWriteCount = writeCount;
       return rows;
     },
-    async write(write) {
+    async writeRows(write) {
       const message = { write, writeCount: knownWriteCount + 1 };
       await writeRows(database, message);
       knownWriteCount = message.writeCount;

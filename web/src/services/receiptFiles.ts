@@ -20,15 +20,15 @@ async function runWithDatabase<Result>(
 }
 
 export const receiptFiles: ReceiptFiles = {
-  async write(userId, receiptPath, jpegBytes) {
+  async writeReceipt(userId, receiptPath, jpegBytes) {
     await runWithDatabase(database => database.put('receipts', jpegBytes, [userId, receiptPath]));
   },
 
-  async read(userId, receiptPath) {
+  async readReceipt(userId, receiptPath) {
     return (await runWithDatabase(database => database.get('receipts', [userId, receiptPath]))) ?? null;
   },
 
-  clear(userId) {
+  deleteReceipts(userId) {
     // IndexedDB sorts an array after every string, so this range holds all of the user's paths.
     return runWithDatabase(database => database.delete('receipts', IDBKeyRange.bound([userId], [userId, []])));
   },

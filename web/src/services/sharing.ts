@@ -53,11 +53,11 @@ export const sharing: SharingService = {
     // Blobs live outside the JavaScript heap, and the browser can page them to disk.
     const chunks: Blob[] = [];
     return Promise.resolve({
-      append(bytes) {
+      appendBytes(bytes) {
         chunks.push(new Blob([new Uint8Array(bytes)]));
         return Promise.resolve();
       },
-      share() {
+      shareFile() {
         downloadFile(new File(chunks, name, { type: mimeType }));
         return Promise.resolve('shared');
       },

@@ -80,7 +80,7 @@ describe('a receipt', () => {
   it('blocks the save when it cannot be stored', async () => {
     const app = await openNewExpense({
       imagePicker,
-      receiptFiles: { write: () => Promise.reject(new Error('ENOSPC')) },
+      receiptFiles: { writeReceipt: () => Promise.reject(new Error('ENOSPC')) },
     });
     await saveWithReceipt();
     expect(screen.getByText(/Couldn’t store the receipt/)).toBeOnTheScreen();
@@ -88,20 +88,23 @@ describe('a receipt', () => {
   });
 
   it('is fetched from the server and kept when this device lacks it', async () => {
-    const app = await openExpenseWithReceipt({ receiptApi: { download: async () => JPEG_BYTES } });
+    const app = await openExpenseWithReceipt({ receiptApi: { downloadReceipt: async () => JPEG_BYTES } });
     await screen.findByRole('button', { name: 'View receipt' });
-    expect(await app.services.receiptFiles.read(expenseWithReceipt.userId, 'receipt-1.jpg')).toEqual(JPEG_BYTES);
+    expect(await app.services.receiptFiles.readReceipt(expenseWithReceipt.userId, 'receipt-1.jpg')).toEqual(JPEG_BYTES);
   });
 
   it('can be fetched again after a failure', async () => {
-    const download = jest.fn().mockRejectedValueOnce(new BackendError('unreachable', '')).mockResolvedValue(JPEG_BYTES);
-    await openExpenseWithReceipt({ receiptApi: { download } });
+    const downloadReceipt = jest
+      .fn()
+      .mockRejectedValueOnce(new BackendError('unreachable', ''))
+      .mockResolvedValue(JPEG_BYTES);
+    await openExpenseWithReceipt({ receiptApi: { downloadReceipt } });
     await pressButton('Try again');
     expect(await screen.findByRole('button', { name: 'View receipt' })).toBeOnTheScreen();
   });
 
   it('opens full screen', async () => {
-    await openExpenseWithReceipt({ receiptApi: { download: async () => JPEG_BYTES } });
+    await openExpenseWithReceipt({ receiptApi: { downloadReceipt: async () => JPEG_BYTES } });
     await pressButton('View receipt');
     expect(screen.getByLabelText('Photo of the receipt')).toBeOnTheScreen();
   });
@@ -127,27 +130,29 @@ describe('the upload queue', () => {
     await saveWithReceipt();
     const [expense] = app.getData().expenses.values();
     await waitFor(() =>
-      expect(jest.mocked(app.services.receiptApi.upload).mock.calls).toEqual([[expense?.receiptPath, JPEG_BYTES]]),
+      expect(jest.mocked(app.services.receiptApi.uploadReceipt).mock.calls).toEqual([
+        [expense?.receiptPath, JPEG_BYTES],
+      ]),
     );
   });
 
   it('retries a failed upload', async () => {
     const uploadReceipt = jest.fn().mockRejectedValueOnce(new BackendError('timeout', ''));
-    await openNewExpense({ imagePicker, receiptApi: { upload: uploadReceipt } });
+    await openNewExpense({ imagePicker, receiptApi: { uploadReceipt } });
     await saveWithReceipt();
     await waitFor(() => expect(uploadReceipt).toHaveBeenCalledTimes(2));
   });
 
   it('resumes after a restart', async () => {
     const uploadReceipt = () => Promise.reject(new BackendError('unreachable', ''));
-    const firstRun = await openNewExpense({ imagePicker, receiptApi: { upload: uploadReceipt } });
+    const firstRun = await openNewExpense({ imagePicker, receiptApi: { uploadReceipt } });
     await saveWithReceipt();
     await act(async () => screen.unmount());
 
     const { openLocalStore, createRemoteStore, receiptFiles } = firstRun.services;
     const secondRun = await renderApp({ services: { openLocalStore, createRemoteStore, receiptFiles } });
     await waitFor(() =>
-      expect(secondRun.services.receiptApi.upload).toHaveBeenCalledWith(expect.any(String), JPEG_BYTES),
+      expect(secondRun.services.receiptApi.uploadReceipt).toHaveBeenCalledWith(expect.any(String), JPEG_BYTES),
     );
   });
 
@@ -159,7 +164,7 @@ describe('the upload queue', () => {
       if (receiptPath === refusedPath) throw new BackendError('refused', '');
       uploadedPaths.add(receiptPath);
     }
-    await renderApp({ path: '/finance', services: { imagePicker, receiptApi: { upload: uploadReceipt } } });
+    await renderApp({ path: '/finance', services: { imagePicker, receiptApi: { uploadReceipt } } });
     await pressButton('Add expense');
     await saveWithReceipt();
     await pressButton('Add expense');

@@ -43,7 +43,7 @@ export async function storeReceipt(
   receiptPath: string,
   jpegBytes: Uint8Array,
 ): Promise<void> {
-  await receiptFiles.write(account.session.userId, receiptPath, jpegBytes);
+  await receiptFiles.writeReceipt(account.session.userId, receiptPath, jpegBytes);
   await setUploadState(account, receiptPath, 'pending');
 }
 
@@ -56,10 +56,10 @@ export async function loadReceipt(
   userId: string,
   receiptPath: string,
 ): Promise<Uint8Array | null> {
-  const storedBytes = await receiptFiles.read(userId, receiptPath);
+  const storedBytes = await receiptFiles.readReceipt(userId, receiptPath);
   if (storedBytes) return storedBytes;
-  const jpegBytes = await receiptApi.download(receiptPath);
+  const jpegBytes = await receiptApi.downloadReceipt(receiptPath);
   // The copy is only a cache, so a full disk must not hide the receipt.
-  if (jpegBytes) await receiptFiles.write(userId, receiptPath, jpegBytes).catch(() => undefined);
+  if (jpegBytes) await receiptFiles.writeReceipt(userId, receiptPath, jpegBytes).catch(() => undefined);
   return jpegBytes;
 }

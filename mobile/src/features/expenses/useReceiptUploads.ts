@@ -18,10 +18,10 @@ function startReceiptUploads({ receiptFiles, receiptApi, connectivity }: Service
   /** Resolves with false when the failure would affect every other receipt too. */
   async function uploadReceipt(receiptPath: string): Promise<boolean> {
     try {
-      const jpegBytes = await receiptFiles.read(account.session.userId, receiptPath);
+      const jpegBytes = await receiptFiles.readReceipt(account.session.userId, receiptPath);
       // After a sign-out, the upload would go to whichever account signs in next.
       if (isStopped) return false;
-      if (jpegBytes) await receiptApi.upload(receiptPath, jpegBytes);
+      if (jpegBytes) await receiptApi.uploadReceipt(receiptPath, jpegBytes);
       await setUploadState(account, receiptPath, jpegBytes ? 'uploaded' : 'missing');
       return true;
     } catch (error) {

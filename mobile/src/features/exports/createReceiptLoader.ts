@@ -15,7 +15,7 @@ export function createReceiptLoader(
   async function downloadReceipt(receiptPath: string): Promise<Uint8Array | null> {
     if (failureCount >= MAX_CONSECUTIVE_FAILURES) return null;
     try {
-      const jpegBytes = await receiptApi.download(receiptPath);
+      const jpegBytes = await receiptApi.downloadReceipt(receiptPath);
       failureCount = 0;
       return jpegBytes;
     } catch (error) {
@@ -26,5 +26,5 @@ export function createReceiptLoader(
   }
 
   return receiptPath =>
-    loadReceipt({ receiptFiles, receiptApi: { ...receiptApi, download: downloadReceipt } }, userId, receiptPath);
+    loadReceipt({ receiptFiles, receiptApi: { ...receiptApi, downloadReceipt } }, userId, receiptPath);
 }

@@ -12,8 +12,8 @@ async function renderExports({ receiptCount = 0, query = '', services = {} as Se
   const chunks: Uint8Array[] = [];
   const shareArchive = jest.fn(async () => 'shared' as const);
   const createFileWriter = async () => ({
-    append: async (bytes: Uint8Array) => void chunks.push(bytes),
-    share: shareArchive,
+    appendBytes: async (bytes: Uint8Array) => void chunks.push(bytes),
+    shareFile: shareArchive,
   });
   const expenses = Array.from({ length: receiptCount }, (_, index) =>
     createTestExpense({ receiptPath: `${index}.jpg` }),
@@ -83,7 +83,7 @@ describe('the ZIP', () => {
   it('includes a receipt that only the server holds', async () => {
     const app = await renderExports({
       receiptCount: 1,
-      services: { receiptApi: { download: async () => JPEG_BYTES } },
+      services: { receiptApi: { downloadReceipt: async () => JPEG_BYTES } },
     });
     await pressButton('Export ZIP');
 
@@ -100,16 +100,19 @@ describe('the ZIP', () => {
   });
 
   it('stops asking an unreachable server after three receipts', async () => {
-    const download = jest.fn(() => Promise.reject(new BackendError('timeout', 'Too slow')));
-    await renderExports({ receiptCount: 8, services: { receiptApi: { download } } });
+    const downloadReceipt = jest.fn(() => Promise.reject(new BackendError('timeout', 'Too slow')));
+    await renderExports({ receiptCount: 8, services: { receiptApi: { downloadReceipt } } });
     await pressButton('Export ZIP');
 
     expect(await screen.findByText('8 receipts couldn’t be included')).toBeOnTheScreen();
-    expect(download).toHaveBeenCalledTimes(3);
+    expect(downloadReceipt).toHaveBeenCalledTimes(3);
   });
 
   it('shows its progress', async () => {
-    await renderExports({ receiptCount: 1, services: { receiptApi: { download: () => new Promise(() => {}) } } });
+    await renderExports({
+      receiptCount: 1,
+      services: { receiptApi: { downloadReceipt: () => new Promise(() => {}) } },
+    });
     await pressButton('Export ZIP');
 
     expect(await screen.findByText(/9 of 10 files added/)).toBeOnTheScreen();

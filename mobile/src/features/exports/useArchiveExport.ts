@@ -35,7 +35,7 @@ export function useArchiveExport() {
     const result = await writeArchive(entries, {
       createPdf: html => services.pdf.createPdf(html),
       loadReceipt: createReceiptLoader(services, userId),
-      appendBytes: bytes => fileWriter.append(bytes),
+      appendBytes: bytes => fileWriter.appendBytes(bytes),
       onProgress: showProgress,
       signal,
     });
@@ -44,7 +44,7 @@ export function useArchiveExport() {
     const { expensesMissingReceipts } = result;
     const isComplete = expensesMissingReceipts.length === 0;
     setState(isComplete ? { stage: 'idle' } : { stage: 'incomplete', expensesMissingReceipts });
-    const outcome = await fileWriter.share();
+    const outcome = await fileWriter.shareFile();
     if (outcome === 'shared' && isComplete) showToast({ message: 'ZIP exported' });
   }
 

@@ -76,17 +76,19 @@ it('times out a sign-in request after 15 seconds', async () => {
 
 it('downloads the receipt that it uploaded', async () => {
   await signIn();
-  await services.receiptApi.upload('receipt.jpg', JPEG_BYTES);
-  expect(await services.receiptApi.download('receipt.jpg')).toEqual(JPEG_BYTES);
+  await services.receiptApi.uploadReceipt('receipt.jpg', JPEG_BYTES);
+  expect(await services.receiptApi.downloadReceipt('receipt.jpg')).toEqual(JPEG_BYTES);
 });
 
 it('downloads a missing receipt as null', async () => {
   await signIn();
-  expect(await services.receiptApi.download('receipt.jpg')).toBeNull();
+  expect(await services.receiptApi.downloadReceipt('receipt.jpg')).toBeNull();
 });
 
 it('is refused after account deletion, although its ID token is unexpired', async () => {
   await signIn();
   await services.auth.deleteAccount();
-  await expect(services.receiptApi.upload('receipt.jpg', JPEG_BYTES)).rejects.toMatchObject({ failure: 'refused' });
+  await expect(services.receiptApi.uploadReceipt('receipt.jpg', JPEG_BYTES)).rejects.toMatchObject({
+    failure: 'refused',
+  });
 });

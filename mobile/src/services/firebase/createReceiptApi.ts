@@ -7,11 +7,11 @@ const TRANSFER_TIMEOUT_MS = 60_000;
 
 export function createReceiptApi({ functions }: FirebaseClients): ReceiptApi {
   return {
-    upload: (receiptPath, jpegBytes) =>
+    uploadReceipt: (receiptPath, jpegBytes) =>
       runRequest(TRANSFER_TIMEOUT_MS, () =>
         callFunction(functions, 'uploadReceipt', { receiptPath, jpegBase64: toBase64(jpegBytes) }),
       ),
-    download: receiptPath =>
+    downloadReceipt: receiptPath =>
       runRequest(TRANSFER_TIMEOUT_MS, async () => {
         const { jpegBase64 } = await callFunction(functions, 'downloadReceipt', { receiptPath });
         return jpegBase64 === null ? null : fromBase64(jpegBase64);

@@ -71,7 +71,7 @@ export function createFirestoreRemoteStore(firestore: Firestore, userId: string)
     return page.docs.map(convertSnapshot);
   }
 
-  const pushRecords: RemoteStore['push'] = async (cursor, records) => {
+  const pushRecords: RemoteStore['pushRecords'] = async (cursor, records) => {
     const revision = cursor.revision + 1;
     try {
       return await runTransaction(
@@ -95,5 +95,5 @@ export function createFirestoreRemoteStore(firestore: Firestore, userId: string)
     }
   };
 
-  return { readHead, readPage, push: pushRecords };
+  return { readHead, readPage, pushRecords };
 }

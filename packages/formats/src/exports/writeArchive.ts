@@ -49,7 +49,7 @@ function createZipWriter(appendBytes: ArchiveOptions['appendBytes']) {
     writeText: (path: string, text: string) => writeFile(new ZipDeflate(path), strToU8(text)),
     /** For PDFs and JPEGs, which are compressed already. */
     writeBytes: (path: string, bytes: Uint8Array) => writeFile(new ZipPassThrough(path), bytes),
-    finish() {
+    finishArchive() {
       zip.end();
       return flushChunks();
     },
@@ -77,6 +77,6 @@ export async function writeArchive(entries: readonly ArchiveEntry[], options: Ar
   if (expensesMissingReceipts.length > 0) {
     await writer.writeText(MISSING_RECEIPTS_PATH, createMissingReceiptsCsv(expensesMissingReceipts));
   }
-  await writer.finish();
+  await writer.finishArchive();
   return { status: 'written', expensesMissingReceipts };
 }

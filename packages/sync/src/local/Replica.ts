@@ -32,7 +32,7 @@ export class Replica {
       await this.runStoreCall(() => this.readExternalWrites());
       const write = createWrite(this.tables);
       if (!write) return;
-      await this.runStoreCall(() => this.store.write(write));
+      await this.runStoreCall(() => this.store.writeRows(write));
       this.applyWrite(write);
     });
   }

@@ -65,7 +65,7 @@ export interface StoreSharing {
 export interface LocalStore {
   readAll(): Promise<LocalRows>;
   /** Stores all of `write` or, if it rejects, none of it. */
-  write(write: LocalWrite): Promise<void>;
+  writeRows(write: LocalWrite): Promise<void>;
   /** With `erase`, deletes the database too. */
   close(options?: { erase: boolean }): Promise<void>;
   /** Absent where only one engine can have the store open. */

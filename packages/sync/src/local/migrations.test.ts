@@ -13,7 +13,7 @@ const appendToDescriptions =
 async function createDevice(schemaVersion: number) {
   const { phone } = await openTwoDevices({ expenses: [createTestExpense({ description: 'v1' })] });
   const { metadata = [] } = await phone.localStore.readAll();
-  await phone.localStore.write({ put: { metadata: [{ ...metadata[0], schemaVersion }] } });
+  await phone.localStore.writeRows({ put: { metadata: [{ ...metadata[0], schemaVersion }] } });
   return phone;
 }
 

@@ -23,6 +23,6 @@ export async function readMigratedRows(store: LocalStore, migrations = MIGRATION
   const remove = Object.fromEntries(
     TABLE_NAMES.map(table => [table, difference(listIds(rows[table]), listIds(put[table]))]),
   );
-  await store.write({ put, remove });
+  await store.writeRows({ put, remove });
   return put;
 }

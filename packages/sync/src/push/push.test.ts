@@ -27,10 +27,12 @@ const expense = createTestExpense();
 /** Runs `handlePush` in place of the device's next push. It receives the function that makes the real call. */
 function interceptNextPush(
   device: TestDevice,
-  handlePush: (send: () => ReturnType<RemoteStore['push']>) => ReturnType<RemoteStore['push']>,
+  handlePush: (send: () => ReturnType<RemoteStore['pushRecords']>) => ReturnType<RemoteStore['pushRecords']>,
 ) {
-  const { push } = device.remoteStore;
-  jest.spyOn(device.remoteStore, 'push').mockImplementationOnce((...args) => handlePush(() => push(...args)));
+  const { pushRecords } = device.remoteStore;
+  jest
+    .spyOn(device.remoteStore, 'pushRecords')
+    .mockImplementationOnce((...args) => handlePush(() => pushRecords(...args)));
 }
 
 async function syncLosingResponse(device: TestDevice) {
@@ -45,7 +47,7 @@ describe('a push', () => {
   it('carries an invoice, its shifts and the counter together', async () => {
     const shift = createTestShift();
     const { phone } = await openTwoDevices({ shifts: [shift] });
-    const push = jest.spyOn(phone.remoteStore, 'push');
+    const push = jest.spyOn(phone.remoteStore, 'pushRecords');
     await phone.performAction(createInvoice, { shiftIds: [shift.id] });
     await phone.sync();
     expect(push.mock.calls.map(([, records]) => records.map(({ kind }) => kind).sort())).toEqual([
@@ -55,7 +57,7 @@ describe('a push', () => {
 
   it('holds at most 400 records of a large import', async () => {
     const { phone } = await openTwoDevices();
-    const push = jest.spyOn(phone.remoteStore, 'push');
+    const push = jest.spyOn(phone.remoteStore, 'pushRecords');
     await phone.saveChanges({ expenses: range(1000).map(() => createTestExpense()) });
     await phone.sync();
     expect(push.mock.calls.map(([, records]) => records.length)).toEqual([400, 400, 200]);
@@ -63,7 +65,7 @@ describe('a push', () => {
 
   it('keeps each invoice with its shifts when their group exceeds the limit', async () => {
     const { phone } = await openTwoDevices();
-    const push = jest.spyOn(phone.remoteStore, 'push');
+    const push = jest.spyOn(phone.remoteStore, 'pushRecords');
     const shifts = range(500).map(() => createTestShift());
     await phone.saveChanges({ shifts });
     for (const part of [shifts.slice(0, 250), shifts.slice(250)])

@@ -33,7 +33,7 @@ async function pushEntries(
   const { cursor } = getMetadata(replica.tables);
   if (records.length === 0 || !cursor) return 'outdated';
 
-  if ((await server.push(cursor, records)) === 'stored') {
+  if ((await server.pushRecords(cursor, records)) === 'stored') {
     const nextCursor = { ...cursor, revision: cursor.revision + 1 };
     await replica.runTransaction(tables => createAcknowledgementWrite(tables, records, nextCursor));
     return 'done';

@@ -70,7 +70,7 @@ export class MemoryServer {
     return {
       readHead: () => createResponse(() => (this.isSessionValid ? this.head : 'unauthenticated')),
       readPage: query => createResponse(() => this.readPage(query)),
-      push: (cursor, records) => createResponse(() => this.push(cursor, records)),
+      pushRecords: (cursor, records) => createResponse(() => this.storePush(cursor, records)),
     };
   }
 
@@ -91,7 +91,7 @@ export class MemoryServer {
       .map(record => ({ id: record.id, revision: record.revision, fields: record }));
   }
 
-  private push(cursor: SyncCursor, records: readonly KindedRecord[]): 'stored' | 'rejected' {
+  private storePush(cursor: SyncCursor, records: readonly KindedRecord[]): 'stored' | 'rejected' {
     if (!this.isAccessible() || !isSameCursor(cursor, this.head)) return 'rejected';
     if (records.some(record => !this.isAllowed(record) || this.isRefused(record))) return 'rejected';
     this.writeAsAdmin(records);

@@ -32,46 +32,48 @@ export function describeLocalStoreContract(openStore: OpenStore): void {
     });
 
     it('returns a row exactly after reopening', async () => {
-      await store.write({ put: { expenses: [expense] } });
+      await store.writeRows({ put: { expenses: [expense] } });
       expect((await reopenStore()).expenses).toEqual([expense]);
     });
 
     it('replaces the row with the same id', async () => {
-      await store.write({ put: { expenses: [expense] } });
-      await store.write({ put: { expenses: [{ ...expense, amountPence: 1 }] } });
+      await store.writeRows({ put: { expenses: [expense] } });
+      await store.writeRows({ put: { expenses: [{ ...expense, amountPence: 1 }] } });
       expect((await store.readAll()).expenses).toMatchObject([{ amountPence: 1 }]);
     });
 
     it('removes a row from its own table only', async () => {
-      await store.write({ put: { expenses: [expense], shifts: [createTestShift({ id: expense.id })] } });
-      await store.write({ remove: { expenses: [expense.id, 'unknown'] } });
+      await store.writeRows({ put: { expenses: [expense], shifts: [createTestShift({ id: expense.id })] } });
+      await store.writeRows({ remove: { expenses: [expense.id, 'unknown'] } });
       expect(await store.readAll()).toMatchObject({ expenses: [], shifts: [{ id: expense.id }] });
     });
 
     it('accepts an empty write', async () => {
-      await expect(store.write({ put: { outbox: [] }, remove: {} })).resolves.toBeUndefined();
+      await expect(store.writeRows({ put: { outbox: [] }, remove: {} })).resolves.toBeUndefined();
     });
 
     it('stores nothing of a write that fails', async () => {
       const rowWithoutId = JSON.parse('{ "id": null }');
-      await expect(store.write({ put: { expenses: [expense], deviceValues: [rowWithoutId] } })).rejects.toBeDefined();
+      await expect(
+        store.writeRows({ put: { expenses: [expense], deviceValues: [rowWithoutId] } }),
+      ).rejects.toBeDefined();
       expect((await reopenStore()).expenses).toEqual([]);
     });
 
     it('stores a large write', async () => {
-      await store.write({ put: { expenses: range(2000).map(() => createTestExpense()) } });
+      await store.writeRows({ put: { expenses: range(2000).map(() => createTestExpense()) } });
       expect((await reopenStore()).expenses).toHaveLength(2000);
     });
 
     it('stores nothing of a large write that fails at its end', async () => {
       const expenses = range(2000).map(() => createTestExpense());
       const rowWithoutId = JSON.parse('{ "id": null }');
-      await expect(store.write({ put: { expenses, deviceValues: [rowWithoutId] } })).rejects.toBeDefined();
+      await expect(store.writeRows({ put: { expenses, deviceValues: [rowWithoutId] } })).rejects.toBeDefined();
       expect((await reopenStore()).expenses).toEqual([]);
     });
 
     it('keeps accounts apart', async () => {
-      await store.write({ put: { expenses: [expense] } });
+      await store.writeRows({ put: { expenses: [expense] } });
       const otherStore = await openStore(`${userId}-other`);
       const { expenses } = await otherStore.readAll();
       await otherStore.close({ erase: true });
@@ -79,7 +81,7 @@ export function describeLocalStoreContract(openStore: OpenStore): void {
     });
 
     it('is empty after being erased', async () => {
-      await store.write({ put: { expenses: [expense] } });
+      await store.writeRows({ put: { expenses: [expense] } });
       expect((await reopenStore({ erase: true })).expenses).toEqual([]);
     });
   });

@@ -16,7 +16,7 @@ export function createMemoryLocalStore(): MemoryLocalStore {
   const store: MemoryLocalStore = {
     isFailing: false,
     readAll: async () => cloneJson(listRows(tables)),
-    async write(write) {
+    async writeRows(write) {
       if (store.isFailing) throw new Error('The write failed because isFailing is true');
       if (
         Object.values(write.put ?? {})

@@ -18,7 +18,7 @@ export function describeRemoteStoreContract(createAccount: (data: AccountData) =
   let account: RemoteAccount;
 
   const readHead = async () => (await account.store.readHead()) as SyncHead;
-  const pushRecords = async (...records: KindedRecord[]) => account.store.push(await readHead(), records);
+  const pushRecords = async (...records: KindedRecord[]) => account.store.pushRecords(await readHead(), records);
   const createExpense = (overrides = {}) =>
     attachKind('expenses', createTestExpense({ userId: account.userId, ...overrides }));
 
@@ -62,13 +62,15 @@ export function describeRemoteStoreContract(createAccount: (data: AccountData) =
     it.each([{ revision: 0 }, { revision: 2 }, { epoch: 'other' }])(
       'rejects a push from the cursor %j',
       async difference => {
-        expect(await account.store.push({ ...(await readHead()), ...difference }, [createExpense()])).toBe('rejected');
+        expect(await account.store.pushRecords({ ...(await readHead()), ...difference }, [createExpense()])).toBe(
+          'rejected',
+        );
       },
     );
 
     it('stores exactly one of two simultaneous pushes', async () => {
       const head = await readHead();
-      const outcomes = await Promise.all(range(2).map(() => account.store.push(head, [createExpense()])));
+      const outcomes = await Promise.all(range(2).map(() => account.store.pushRecords(head, [createExpense()])));
       expect(outcomes.sort()).toEqual(['rejected', 'stored']);
       expect(await readRecords('expenses')).toHaveLength(1);
     });

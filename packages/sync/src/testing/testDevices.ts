@@ -30,14 +30,14 @@ export async function openTestDevice({
 
   /** Commits an action that must succeed. */
   async function performAction<Input, Value>(action: Action<Input, Value>, input: Input): Promise<Value> {
-    const result = await engine.commit(data => runAction(action, data, input, createTestContext({ now })));
+    const result = await engine.commitAction(data => runAction(action, data, input, createTestContext({ now })));
     if (!result.ok) throw new Error(`Action ${action.name} failed: ${JSON.stringify(result.error)}`);
     return result.value;
   }
 
   /** Commits `changes` as one action, without validation. */
   async function saveChanges(changes: ChangeSet): Promise<void> {
-    await engine.commit(() => ({ ok: true, changes, value: undefined }));
+    await engine.commitAction(() => ({ ok: true, changes, value: undefined }));
   }
 
   return {
