@@ -5,9 +5,9 @@ import {
   MAX_DATE,
   MIN_DATE,
   searchExpenses,
+  sumSpentPence,
   type DateRange,
 } from '@locumfolio/domain';
-import { sumBy } from 'es-toolkit';
 import Receipt from 'lucide-react-native/icons/receipt-pound-sterling';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useDeferredValue, useMemo, type ReactNode } from 'react';
@@ -54,7 +54,7 @@ export function ExpenseList({ range, query, header, isHeaderOnly }: Props) {
           {header}
           {deferredQuery !== '' && rows.length > 0 && (
             <Text variant="caption" color="textSecondary" aria-live="polite">
-              {`${formatCount(rows.length, 'match', 'matches')} across all dates · ${formatPence(sumBy(rows, row => row.amountPence))}`}
+              {`${formatCount(rows.length, 'match', 'matches')} across all dates · ${formatPence(sumSpentPence(rows))}`}
             </Text>
           )}
         </>

@@ -8,11 +8,11 @@ import {
   listDraftShifts,
   listOverdueInvoices,
   listUnsentInvoices,
+  sumInvoiceBalancesPence,
   type AccountData,
   type Invoice,
   type IsoDate,
 } from '@locumfolio/domain';
-import { sumBy } from 'es-toolkit';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import ClockAlert from 'lucide-react-native/icons/clock-alert';
 import FilePlus from 'lucide-react-native/icons/file-plus';
@@ -33,7 +33,7 @@ function describeInvoice(data: AccountData, invoice: Invoice): string {
 }
 
 function describeInvoices(invoices: readonly Invoice[]): string {
-  return `${formatPence(sumBy(invoices, getInvoiceBalancePence))} in total`;
+  return `${formatPence(sumInvoiceBalancesPence(invoices))} in total`;
 }
 
 function listOverdueItems(data: AccountData, today: IsoDate, { navigate, openInvoice }: Navigation): ToDoItem[] {

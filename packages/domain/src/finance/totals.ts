@@ -1,5 +1,5 @@
-import { sumBy } from 'es-toolkit';
 import type { DateRange, IsoDate } from '../core/dates';
+import { sumSpentPence } from '../expenses/expenseList';
 import type { AccountData } from '../records/accountData';
 import type { Shift } from '../records/shift';
 import { sumEarnedPence } from '../shifts/amounts';
@@ -46,7 +46,7 @@ export function calculateEarnings(shifts: AccountData['shifts'], range: DateRang
 
 export function calculateFinanceTotals(records: FinanceRecords, range: DateRange): FinanceTotals {
   const earnedPence = sumEarnedPence(listRecordsInRange(records.shifts, range));
-  const spentPence = sumBy(listRecordsInRange(records.expenses, range), expense => expense.amountPence);
+  const spentPence = sumSpentPence(listRecordsInRange(records.expenses, range));
   return { earnedPence, spentPence, keptPence: earnedPence - spentPence };
 }
 

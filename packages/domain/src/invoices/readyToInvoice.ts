@@ -3,6 +3,7 @@ import type { IsoDate } from '../core/dates';
 import type { AccountData } from '../records/accountData';
 import type { Practice } from '../records/practice';
 import { getShiftTotalPence, type Shift } from '../records/shift';
+import { sumShiftTotalsPence } from '../shifts/amounts';
 import { createShiftSelector } from '../shifts/indexes';
 
 export interface PracticeWork {
@@ -36,9 +37,7 @@ export function groupWorkByPractice(practices: AccountData['practices'], shifts:
   return Object.entries(groupBy(shifts, shift => shift.practiceId))
     .flatMap(([practiceId, practiceShifts]) => {
       const practice = practices.get(practiceId);
-      return practice
-        ? { practice, shifts: practiceShifts, totalPence: sumBy(practiceShifts, getShiftTotalPence) }
-        : [];
+      return practice ? { practice, shifts: practiceShifts, totalPence: sumShiftTotalsPence(practiceShifts) } : [];
     })
     .sort((left, right) => left.practice.name.localeCompare(right.practice.name));
 }

@@ -1,6 +1,7 @@
 import { partition, sumBy } from 'es-toolkit';
 import { getTaxYearRange, isDateInRange, type DateRange, type IsoDate } from '../core/dates';
 import { listExpensesInRange } from '../expenses/expenseList';
+import { sumSpentPence } from '../expenses/expenseList';
 import { calculatePaidTotal } from '../invoices/receivedPayments';
 import { listFormBs, type FormB } from '../pension/formB';
 import type { AccountData } from '../records/accountData';
@@ -31,10 +32,6 @@ export function listFormBsPaidInTaxYear(data: AccountData, taxYear: number): For
 
 function isAllowedWithMileage({ category, travelType }: Expense): boolean {
   return category !== 'travel' || travelType === 'parking' || travelType === 'fares';
-}
-
-function sumExpenses(expenses: readonly Expense[]): number {
-  return sumBy(expenses, expense => expense.amountPence);
 }
 
 /** Returns the figures from the start of `taxYear` to `endDate`, which defaults to the end of that year. */
@@ -75,8 +72,8 @@ export function calculateCashBasisFigures(
     profitPence: penceByField.turnover - expensesPence,
     businessMiles,
     mileageAllowancePence,
-    excludedCarCostsPence: sumExpenses(excludedCarCosts),
+    excludedCarCostsPence: sumSpentPence(excludedCarCosts),
     excludedUnclassifiedTravel,
-    excludedUnclassifiedTravelPence: sumExpenses(excludedUnclassifiedTravel),
+    excludedUnclassifiedTravelPence: sumSpentPence(excludedUnclassifiedTravel),
   };
 }

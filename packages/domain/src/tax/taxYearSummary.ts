@@ -1,5 +1,6 @@
 import { sumBy } from 'es-toolkit';
 import { getTaxYear, type IsoDate } from '../core/dates';
+import { getEmployerContributionPence } from '../invoices/invoiceContent';
 import { sumFormBs, type FormBTotals } from '../pension/formB';
 import type { AccountData } from '../records/accountData';
 import { calculateCashBasisFigures, listFormBsPaidInTaxYear, type CashBasisFigures } from './cashBasis';
@@ -26,7 +27,7 @@ function sumEmployerContributionsReceived(data: AccountData, taxYear: number): n
   const settledInvoices = [...data.invoices.values()].filter(
     ({ paidDate }) => paidDate && getTaxYear(paidDate) === taxYear,
   );
-  return sumBy(settledInvoices, invoice => invoice.snapshot.pension?.employerContributionPence ?? 0);
+  return sumBy(settledInvoices, getEmployerContributionPence);
 }
 
 export function calculateTaxYearSummary(data: AccountData, taxYear: number, today: IsoDate): TaxYearSummary {
