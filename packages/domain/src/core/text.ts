@@ -1,6 +1,6 @@
-/** Adds thousands separators to the whole part of a decimal number. `toLocaleString` is far slower. */
+/** Adds thousands separators to `decimal`, which has at most three decimal places. `toLocaleString` is far slower. */
 export function groupDigits(decimal: string): string {
-  return decimal.replace(/\d+/, wholePart => wholePart.replace(/\B(?=(\d{3})+$)/g, ','));
+  return decimal.replace(/\B(?=(\d{3})+\b)/g, ',');
 }
 
 /** Formats as `1,200` or `1,200.125`, with at most three decimal places. */
