@@ -3,9 +3,9 @@ import { join } from 'node:path';
 import { createWorkHistory } from '@locumfolio/dev/seed/createWorkHistory';
 import { DEMO_SIZE } from '@locumfolio/dev/seed/seedDemoAccount';
 import { COLLECTION_NAMES } from '@locumfolio/domain';
-import { createTestAccount, createTestProfile, TEST_TODAY } from '@locumfolio/domain/testing';
+import { createTestAccount, createTestProfile, createTestShift, TEST_TODAY } from '@locumfolio/domain/testing';
 import type { Page } from '@playwright/test';
-import { createUniqueEmail, expect, expectAccessible, signIn, test } from '../support';
+import { clickButton, createUniqueEmail, expect, expectAccessible, signIn, test } from '../support';
 import { EMPTY_ACCOUNT_SCENES, listSeededScenes, SIGNED_OUT_SCENES, type Scene } from './scenes';
 
 const LAYOUT_SETTLE_MS = 400;
@@ -44,4 +44,25 @@ test('seeded account', async ({ page, openAccount }) => {
     ...Object.fromEntries(COLLECTION_NAMES.map(name => [name, [...data[name].values()]])),
   });
   await captureScenes(page, listSeededScenes(data));
+});
+
+test('conflicting edits', async ({ page, openAccount, openSecondBrowser }) => {
+  const shift = createTestShift();
+  const otherPage = await openSecondBrowser((await openAccount({ shifts: [shift] })).email);
+  for (const [devicePage, rate] of [
+    [page, '90'],
+    [otherPage, '95'],
+  ] as const) {
+    await devicePage.goto(`/shift/${shift.id}`);
+    await devicePage.getByRole('textbox', { name: 'Rate' }).fill(rate);
+    await devicePage.context().setOffline(true);
+    await clickButton(devicePage, 'Save shift');
+    await devicePage.getByText(/^Shift saved/).waitFor();
+  }
+  for (const devicePage of [otherPage, page]) {
+    await devicePage.context().setOffline(false);
+    await devicePage.goto('/settings/sync');
+    await devicePage.getByText('Everything here is saved to your account.').waitFor();
+  }
+  await captureScenes(page, [{ name: 'sync-conflict', path: '/settings/sync' }]);
 });

@@ -1,6 +1,7 @@
 import { getMonth, type AccountData } from '@locumfolio/domain';
 import { TEST_TODAY } from '@locumfolio/domain/testing';
 import type { Page } from '@playwright/test';
+import { createUniqueEmail } from '../support/accounts';
 import { chooseFile, clickButton, getButton } from '../support/controls';
 
 /** One screen in one state: a path, then any steps that lead from it to that state. */
@@ -38,6 +39,30 @@ function chooseTextFile(name: string, text: string, ...nextButtonNames: (string 
   };
 }
 
+function scrollToText(text: string) {
+  return (page: Page) =>
+    page
+      .getByText(text, { exact: true })
+      .last()
+      .evaluate(element => element.scrollIntoView());
+}
+
+async function requestCode(page: Page) {
+  await page.getByLabel('E-mail address').fill(createUniqueEmail());
+  await clickButton(page, 'Send me a code');
+  await page.getByLabel('Six-digit code').waitFor();
+}
+
+async function showSection(page: Page, name: string) {
+  // The wide layout shows every section at once.
+  const option = page.getByRole('radio', { name });
+  if (await option.isVisible()) await option.click();
+  await page
+    .getByRole('heading', { name: /^(Earned|Spent) by/ })
+    .last()
+    .scrollIntoViewIfNeeded();
+}
+
 function createScenes(pathsByName: Record<string, string>): Scene[] {
   return Object.entries(pathsByName).map(([name, path]) => ({ name, path }));
 }
@@ -45,6 +70,7 @@ function createScenes(pathsByName: Record<string, string>): Scene[] {
 export const SIGNED_OUT_SCENES: Scene[] = [
   ...createScenes({ 'sign-in': '/', privacy: '/privacy' }),
   { name: 'sign-in-error', path: '/', prepare: clickButtons('Send me a code') },
+  { name: 'sign-in-code', path: '/', prepare: requestCode },
 ];
 
 export const EMPTY_ACCOUNT_SCENES = createScenes({
@@ -70,14 +96,16 @@ export function listSeededScenes(data: AccountData): Scene[] {
   const shifts = [...data.shifts.values()];
   const overdueId = invoices.find(invoice => invoice.status === 'sent')!.id;
   const paidId = invoices.findLast(invoice => invoice.status === 'paid' && invoice.snapshot.pension)!.id;
+  const loggedShiftPath = `/shift/${shifts.find(shift => shift.status === 'logged')!.id}`;
   const [practiceId] = data.practices.keys();
   return [
     ...createScenes({
       home: '/',
       shifts: '/shifts?view=list',
+      'shifts-no-matches': '/shifts?status=draft',
       'shifts-calendar': '/shifts?view=calendar',
       'new-shift': '/shift',
-      'shift-editor': `/shift/${shifts.find(shift => shift.status === 'logged')!.id}`,
+      'shift-editor': loggedShiftPath,
       'shift-invoiced': `/shift/${shifts.findLast(shift => shift.invoiceId && shift.extras.length > 0)!.id}`,
       'calendar-import': '/import-calendar',
       practices: '/practices',
@@ -113,6 +141,18 @@ export function listSeededScenes(data: AccountData): Scene[] {
       path: '/finance',
       prepare: page => page.getByRole('radio', { name: /Tax year/ }).click(),
     },
+    { name: 'finance-categories', path: '/finance', prepare: page => showSection(page, 'Categories') },
+    { name: 'tax-estimate', path: '/tax', prepare: scrollToText('How the estimate is worked out') },
+    { name: 'tax-mtd', path: '/tax', prepare: scrollToText('Making Tax Digital') },
+    { name: 'tax-inputs', path: '/tax', prepare: clickButtons(/^Other income/) },
+    { name: 'shifts-filter', path: '/shifts', prepare: clickButtons('All practices') },
+    { name: 'shift-extra', path: loggedShiftPath, prepare: clickButtons('Add an extra') },
+    { name: 'shift-cancel', path: loggedShiftPath, prepare: clickButtons('More', /^(Cancel|Mark as cancel)/) },
+    {
+      name: 'invoice-preview',
+      path: `/new-invoice?practiceId=${practiceId}`,
+      prepare: clickButtons('Preview invoice'),
+    },
     { name: 'practice-errors', path: '/edit-practice', prepare: clickButtons('Save practice') },
     { name: 'invoice-menu', path: `/invoice/${overdueId}`, prepare: clickButtons('More') },
     { name: 'invoice-void', path: `/invoice/${overdueId}`, prepare: clickButtons('More', /^Void(?! and)/) },
@@ -125,6 +165,13 @@ export function listSeededScenes(data: AccountData): Scene[] {
       prepare: chooseTextFile('statement.csv', STATEMENT, 'Continue'),
     },
     { name: 'statement-error', path: '/import-statement', prepare: chooseTextFile('statement.pdf', '%PDF-1.7') },
+    // The remaining scenes change the account or the connection.
+    {
+      name: 'statement-result',
+      path: '/import-statement',
+      prepare: chooseTextFile('statement.csv', STATEMENT, 'Continue', /^Import 3/),
+    },
+    { name: 'drafts', path: '/import-calendar', prepare: chooseTextFile('rota.ics', CALENDAR, /^Select 4/, /^Add 4/) },
     { name: 'offline', path: '/', prepare: page => page.context().setOffline(true) },
   ];
 }
