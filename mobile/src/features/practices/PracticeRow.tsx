@@ -1,12 +1,13 @@
 import { formatPence, formatPracticeSummary, getPracticeBalance, type Practice } from '@locumfolio/domain';
 import { useRecordNavigation } from '../../navigation';
 import { useIsFlagged, useRecords, useToday } from '../../store';
-import { ListRow, PracticeAvatar, StatusPill } from '../../ui';
+import { ListRow, PracticeAvatar, StatusPill, useIsCompact } from '../../ui';
 
 export function PracticeRow({ practice, isSelected }: { practice: Practice; isSelected: boolean }) {
   const { openPractice } = useRecordNavigation();
   const invoices = useRecords(data => data.invoices);
   const isFlagged = useIsFlagged(practice.id);
+  const isCompact = useIsCompact();
   const { owedPence, overdueCount } = getPracticeBalance(invoices, practice.id, useToday());
 
   function renderBadge() {
@@ -19,7 +20,7 @@ export function PracticeRow({ practice, isSelected }: { practice: Practice; isSe
     <ListRow
       title={practice.name}
       subtitle={formatPracticeSummary(practice)}
-      leading={<PracticeAvatar name={practice.name} colorIndex={practice.colorIndex} />}
+      leading={!isCompact && <PracticeAvatar name={practice.name} colorIndex={practice.colorIndex} />}
       value={owedPence > 0 ? formatPence(owedPence) : undefined}
       badge={renderBadge()}
       isSelected={isSelected}

@@ -47,7 +47,7 @@ export function ChooseFileStep({ failureCause, onChooseFile }: Props) {
           <EmptyState
             icon={FileWarning}
             tone="danger"
-            title="Couldn't read this file"
+            title="Couldn’t read this file"
             message={`${failureCause} Nothing was imported.`}
           />
         </Stack>

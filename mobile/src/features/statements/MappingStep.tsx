@@ -41,7 +41,7 @@ export function MappingStep({ file, progress, onBack, onConfirm }: Props) {
         {file.hasSavedMapping && ' · set up as last time'}
       </Text>
       {unreadableCause ? (
-        <Notice tone="danger" title="Couldn't read this file" message={`${unreadableCause} Check the columns below.`} />
+        <Notice tone="danger" title="Couldn’t read this file" message={`${unreadableCause} Check the columns below.`} />
       ) : (
         <>
           <MappingQuestion table={table} mapping={mapping} previewRows={previewRows} onChange={setMapping} />

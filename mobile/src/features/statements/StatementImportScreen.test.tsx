@@ -53,7 +53,7 @@ describe('choosing a file', () => {
 
   it('names the cause when the file is a PDF', async () => {
     await openStatement('%PDF-1.7');
-    expect(await screen.findByText("Couldn't read this file")).toBeOnTheScreen();
+    expect(await screen.findByText('Couldn’t read this file')).toBeOnTheScreen();
     expect(screen.getByText(/This is a PDF/)).toBeOnTheScreen();
   });
 

@@ -1,4 +1,5 @@
 import { memo, useRef, type CSSProperties } from 'react';
+import { View } from 'react-native';
 import { useContentPadding } from './contentContext';
 import { ListHeader } from './ListHeader';
 import type { ListItemInfo, ListProps } from './listProps';
@@ -30,7 +31,7 @@ export function List<Item>({ renderItem, header, emptyState, ...listProps }: Lis
             <MemoizedItem item={item} index={index} renderItem={renderItem} />
           </div>
         ))}
-        {listProps.data.length === 0 && emptyState}
+        {listProps.data.length === 0 && <View>{emptyState}</View>}
       </div>
     </div>
   );

@@ -101,7 +101,7 @@ export function Page({
       </View>
     );
   return (
-    <View role="dialog" aria-label={title} style={styles.dialogLayer}>
+    <View role="dialog" aria-label={title} style={[styles.dialogLayer, leading === 'none' && styles.backdrop]}>
       <DialogFrame onClose={closePage} style={[size === 'large' && styles.largeDialog, !scroll && styles.listDialog]}>
         {content}
       </DialogFrame>
@@ -112,6 +112,8 @@ export function Page({
 const useStyles = createStyles(palette => ({
   page: { flex: 1, backgroundColor: palette.background },
   dialogLayer: { flex: 1 },
+  // A page that cannot be left has no screen beneath it.
+  backdrop: { backgroundColor: palette.sidebar },
   largeDialog: { maxWidth: 820 },
   listDialog: { height: 820 },
   header: { paddingBottom: spacing.sm },

@@ -1,5 +1,13 @@
 import { defaultRangeExtractor, useVirtualizer, type Range } from '@tanstack/react-virtual';
-import { startTransition, useCallback, useEffect, useLayoutEffect, useRef, useState, type RefObject } from 'react';
+import {
+  startTransition,
+  useCallback,
+  useEffect,
+  useEffectEvent,
+  useLayoutEffect,
+  useState,
+  type RefObject,
+} from 'react';
 import type { ListProps } from './listProps';
 
 /** A little below the usual height, because mounting too few items costs a second layout pass. */
@@ -56,12 +64,12 @@ export function useVirtualItems<Item>(
     initialOffset: Math.max(0, (targetRow - FIRST_ITEM_ROW) * ESTIMATED_ITEM_HEIGHT - targetOffset),
   });
 
-  const reachedKeyRef = useRef(scrollTarget?.key);
+  // `initialOffset` is only an estimate, and an edit that moves the target must not scroll the list.
+  const scrollToTarget = useEffectEvent(() => virtualizer.scrollToIndex(targetRow, { align: 'start' }));
+  const targetKey = scrollTarget?.key;
   useLayoutEffect(() => {
-    if (reachedKeyRef.current === scrollTarget?.key) return;
-    reachedKeyRef.current = scrollTarget?.key;
-    virtualizer.scrollToIndex(targetRow, { align: 'start' });
-  }, [scrollTarget?.key, targetRow, virtualizer]);
+    if (targetKey !== undefined) scrollToTarget();
+  }, [targetKey]);
 
   const getMeasurementProps = (row: number) => ({ ref: virtualizer.measureElement, 'data-index': row });
   const virtualItems = virtualizer.getVirtualItems().flatMap(({ key, index: row, start }, position, rows) => {

@@ -46,8 +46,8 @@ export function InvoiceTimeline({ invoice }: { invoice: Invoice }) {
           fraction={sentDate ? 1 : 0}
         />
         <Step
-          label="Paid"
-          detail={paidDate ? formatShortDate(paidDate, today) : `Due ${formatShortDate(dueDate, today)}`}
+          label={paidDate ? 'Paid' : 'Due'}
+          detail={formatShortDate(paidDate ?? dueDate, today)}
           fraction={paidDate ? 1 : getInvoicePaidPence(invoice) / Math.max(totalPence, 1)}
           isLate={isInvoiceOverdue(invoice, today)}
         />
