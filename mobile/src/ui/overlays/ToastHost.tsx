@@ -10,7 +10,7 @@ import { Icon } from '../Icon';
 import { TAB_BAR_HEIGHT } from '../layout/contentContext';
 import { useKeyboardHeight } from '../layout/keyboard';
 import { Text } from '../Text';
-import { createStyles } from '../theme';
+import { createStyles, useIsWide } from '../theme';
 import { Touchable } from '../Touchable';
 import { useFeedbackStore } from './feedbackStore';
 import { TopLayer } from './TopLayer';
@@ -23,8 +23,9 @@ export function ToastHost() {
   const services = useServices();
   const store = useFeedbackStore();
   const toast = useStore(store, state => state.toast);
-  // The tab bar's height also clears a page's footer, which moves up with the keyboard.
-  const paddingBottom = Math.max(useSafeAreaInsets().bottom, useKeyboardHeight()) + TAB_BAR_HEIGHT + spacing.xl;
+  // The tab bar's height also clears a page's footer, which moves up with the keyboard and with a dialog's margin.
+  const clearance = TAB_BAR_HEIGHT + spacing.xl + (useIsWide() ? spacing.xl : 0);
+  const paddingBottom = Math.max(useSafeAreaInsets().bottom, useKeyboardHeight()) + clearance;
   const tone = toast?.tone ?? 'success';
 
   useEffect(() => {
