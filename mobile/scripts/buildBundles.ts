@@ -14,14 +14,14 @@ const hermescPath = join(
   HERMESC_PATHS[process.platform] ?? 'linux64-bin/hermesc',
 );
 
-function buildBundle(platform: 'ios' | 'android'): void {
+async function buildBundle(platform: 'ios' | 'android'): Promise<void> {
   const outputDirectory = join(MOBILE_DIRECTORY, 'dist', platform);
   const bundlePath = join(outputDirectory, 'index.js');
   const bytecodePath = join(outputDirectory, 'index.hbc');
   rmSync(outputDirectory, { recursive: true, force: true });
   mkdirSync(outputDirectory, { recursive: true });
 
-  runCommand('react-native', [
+  await runCommand('react-native', [
     'bundle',
     `--platform=${platform}`,
     '--entry-file=index.js',
@@ -31,9 +31,9 @@ function buildBundle(platform: 'ios' | 'android'): void {
     `--sourcemap-output=${bundlePath}.map`,
     `--assets-dest=${outputDirectory}`,
   ]);
-  runCommand(hermescPath, ['-O', '-w', '-emit-binary', '-out', bytecodePath, bundlePath]);
+  await runCommand(hermescPath, ['-O', '-w', '-emit-binary', '-out', bytecodePath, bundlePath]);
   console.log(`${bytecodePath}: ${(statSync(bytecodePath).size / 1e6).toFixed(1)} MB`);
 }
 
-buildBundle('ios');
-buildBundle('android');
+// Hermes uses one core, and so does Metro on a two-core machine.
+void Promise.all([buildBundle('ios'), buildBundle('android')]);

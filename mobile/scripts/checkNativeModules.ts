@@ -25,17 +25,17 @@ function readCodegenName(packageName: string): string | undefined {
   return (JSON.parse(manifestText) as { codegenConfig?: { name: string } }).codegenConfig?.name;
 }
 
-function listUnlinkedPackages(packageNames: string[]): string[] {
-  const config = JSON.parse(runCommand('react-native', ['config'])) as CliConfig;
+async function listUnlinkedPackages(packageNames: string[]): Promise<string[]> {
+  const config = JSON.parse(await runCommand('react-native', ['config'])) as CliConfig;
   return packageNames.filter(name => {
     const platforms = config.dependencies[name]?.platforms;
     return !platforms?.ios || !platforms.android;
   });
 }
 
-function listPackagesWithoutSpecs(packageNames: string[]): string[] {
+async function listPackagesWithoutSpecs(packageNames: string[]): Promise<string[]> {
   rmSync(CODEGEN_DIRECTORY, { recursive: true, force: true });
-  runCommand('react-native', ['codegen', '--platform=all', `--outputPath=${CODEGEN_DIRECTORY}`]);
+  await runCommand('react-native', ['codegen', '--platform=all', `--outputPath=${CODEGEN_DIRECTORY}`]);
   const generatedPaths = readdirSync(CODEGEN_DIRECTORY, { recursive: true, encoding: 'utf8' });
   return packageNames.filter(name => {
     const codegenName = readCodegenName(name);
@@ -43,10 +43,14 @@ function listPackagesWithoutSpecs(packageNames: string[]): string[] {
   });
 }
 
-const nativePackageNames = Object.keys(dependencies).filter(name => name !== 'react-native' && hasNativeCode(name));
-const problems = [
-  ...listUnlinkedPackages(nativePackageNames).map(name => `${name} does not autolink on both platforms`),
-  ...listPackagesWithoutSpecs(nativePackageNames).map(name => `Codegen produced nothing for ${name}`),
-];
-if (problems.length > 0) throw new Error(problems.join('\n'));
-console.log(`${nativePackageNames.length} native packages pass autolinking and codegen.`);
+async function checkNativeModules(): Promise<void> {
+  const packageNames = Object.keys(dependencies).filter(name => name !== 'react-native' && hasNativeCode(name));
+  const problems = [
+    ...(await listUnlinkedPackages(packageNames)).map(name => `${name} does not autolink on both platforms`),
+    ...(await listPackagesWithoutSpecs(packageNames)).map(name => `Codegen produced nothing for ${name}`),
+  ];
+  if (problems.length > 0) throw new Error(problems.join('\n'));
+  console.log(`${packageNames.length} native packages pass autolinking and codegen.`);
+}
+
+void checkNativeModules();

@@ -1,12 +1,15 @@
-import { spawnSync } from 'node:child_process';
+import { execFile } from 'node:child_process';
 import { join } from 'node:path';
 
 export const MOBILE_DIRECTORY = join(__dirname, '..');
 
-/** Runs `command` in the app's directory and returns its stdout. A failure prints the output and ends the script. */
-export function runCommand(command: string, args: string[]): string {
-  const { status, stdout, stderr, error } = spawnSync(command, args, { cwd: MOBILE_DIRECTORY, encoding: 'utf8' });
-  if (status === 0) return stdout;
-  console.error(`${command} ${args.join(' ')} failed:\n${error?.message ?? stdout + stderr}`);
-  process.exit(1);
+/** Runs `command` in the app's directory and resolves with its stdout. A failure rejects with all of its output. */
+export function runCommand(command: string, args: string[]): Promise<string> {
+  return new Promise((resolve, reject) => {
+    execFile(command, args, { cwd: MOBILE_DIRECTORY, maxBuffer: Infinity }, (error, stdout) => {
+      // The message already holds the command line and stderr.
+      if (error) reject(new Error(`${error.message}\n${stdout}`));
+      else resolve(stdout);
+    });
+  });
 }
