@@ -12,7 +12,7 @@ import { getCallerIp, parseRequest, requireUserId } from './requests';
 import { DEFAULT_RATE_LIMITS } from './signIn/rateLimits';
 import { requestSignInCode, verifySignInCode } from './signIn/signInCodes';
 
-export interface FunctionsOptions {
+interface FunctionsOptions {
   app: App;
   mailer: Mailer;
   objectStore: ObjectStore;

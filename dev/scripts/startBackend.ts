@@ -18,7 +18,7 @@ interface BackendOptions {
   dataDirectory?: string;
 }
 
-export interface Backend {
+interface Backend {
   logPath: string;
   exited: Promise<number>;
   stop: () => Promise<unknown>;

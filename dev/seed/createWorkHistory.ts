@@ -31,7 +31,7 @@ import {
 import { range } from 'es-toolkit';
 import { MONTHLY_EXPENSE, OCCASIONAL_EXPENSES, SAMPLE_PRACTICES, SAMPLE_PROFILE, type SamplePractice } from './samples';
 
-export interface HistorySize {
+interface HistorySize {
   /** The last of these months is next month. */
   monthCount: number;
   practiceCount: number;

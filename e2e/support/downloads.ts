@@ -3,7 +3,7 @@ import { readFile } from 'node:fs/promises';
 import type { Locator } from '@playwright/test';
 import Papa from 'papaparse';
 
-export interface DownloadedFile {
+interface DownloadedFile {
   name: string;
   bytes: Buffer;
 }

@@ -1,7 +1,7 @@
 import { createTransport } from 'nodemailer';
 import type { Mailer } from '../context';
 
-export interface SmtpSettings {
+interface SmtpSettings {
   /** For example `smtps://user:password@smtp.example.com:465`. */
   url: string;
   from: string;

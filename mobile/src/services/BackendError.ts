@@ -1,4 +1,4 @@
-export type BackendFailure = 'timeout' | 'unreachable' | 'refused';
+type BackendFailure = 'timeout' | 'unreachable' | 'refused';
 
 /** A failed call to a Cloud Function. `message` is shown to the user. */
 export class BackendError extends Error {

@@ -2,7 +2,7 @@ import { formatCount } from '@locumfolio/domain';
 import type { Confirmation } from '../../ui/overlays/feedbackStore';
 
 /** What exists only on this device, and is therefore lost on signing out. */
-export interface DeviceOnlyCounts {
+interface DeviceOnlyCounts {
   changeCount: number;
   uploadCount: number;
   conflictCount: number;

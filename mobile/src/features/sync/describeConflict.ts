@@ -9,7 +9,7 @@ export interface ValueDifference {
   lostText: string;
 }
 
-export interface ConflictDescription {
+interface ConflictDescription {
   title: string;
   subtitle?: string;
   message: string;

@@ -59,7 +59,7 @@ export const PHASE_DESCRIPTIONS: Record<SyncPhase, SyncStatusDescription> = {
   },
 };
 
-export interface SyncCounts {
+interface SyncCounts {
   pendingCount: number;
   flaggedCount: number;
   conflictCount: number;

@@ -20,7 +20,7 @@ import type { KindedRecord } from '@locumfolio/sync';
 import { getPracticeName } from './describeRecord';
 
 /** A record's values in the user's words, by field name. `key` tells apart values whose text is the same. */
-export type RecordValues = Record<string, [label: string, text: string | null, key?: string | null]>;
+type RecordValues = Record<string, [label: string, text: string | null, key?: string | null]>;
 
 const formatSwitch = (isOn: boolean) => (isOn ? 'Yes' : 'No');
 const formatOptionalPence = (amountPence: number | null) => (amountPence === null ? null : formatPence(amountPence));

@@ -18,7 +18,7 @@ export interface ImportCandidate extends ImportRow {
   matchingExpense: Expense | null;
 }
 
-export interface ImportOutcome {
+interface ImportOutcome {
   importedIds: string[];
   duplicateCount: number;
 }

@@ -16,7 +16,6 @@ export {
   recordPayment,
   removePayments,
 } from './payments';
-export type { PaymentAllocation, PaymentInput } from './payments';
 export * from './readyToInvoice';
 export * from './receivedPayments';
 export * from './reissueInvoice';

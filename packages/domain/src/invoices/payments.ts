@@ -19,7 +19,7 @@ export interface PaymentAllocation {
   amountPence: number;
 }
 
-export interface PaymentInput {
+interface PaymentInput {
   /** Settled in this order. */
   invoiceIds: readonly string[];
   amountPence: number;

@@ -15,7 +15,7 @@ import { createVoidChanges } from './voidInvoice';
 export type ShiftCorrection =
   (Omit<ShiftInput, 'repeat'> & { shiftId: string }) | { shiftId: string; feePence: number };
 
-export interface ReissueInput extends InvoiceRequest {
+interface ReissueInput extends InvoiceRequest {
   invoiceId: string;
   corrections?: readonly ShiftCorrection[];
 }

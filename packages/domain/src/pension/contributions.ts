@@ -4,7 +4,7 @@ import type { Practice } from '../records/practice';
 import type { Profile } from '../records/profile';
 import { PENSION_RATES, usesLocumForms } from './pensionRates';
 
-export interface PensionContributions {
+interface PensionContributions {
   pensionablePayPence: number;
   employerContributionPence: number;
   employeeContributionPence: number;

@@ -15,7 +15,7 @@ export const formBDetailsSchema = z.object({
 
 export const formBPaymentSchema = z.object({ paidDate: dateInput });
 
-export type FormBDetails = z.output<typeof formBDetailsSchema>;
+type FormBDetails = z.output<typeof formBDetailsSchema>;
 
 /** Stores the form as it stands, so that later changes to its invoices become adjustments on a later form. */
 export const submitFormB: Action<FormBDetails & { month: IsoMonth }> = (data, input, context) => {

@@ -22,7 +22,7 @@ export const pensionSettingsSchema = z.object({
   pensionableByPracticeId: z.record(z.string(), z.boolean()),
 });
 
-export type PensionSettings = z.output<typeof pensionSettingsSchema>;
+type PensionSettings = z.output<typeof pensionSettingsSchema>;
 
 export const savePensionSettings: Action<Partial<PensionSettings>> = (
   data,

@@ -17,7 +17,7 @@ export const bankDetailsFormSchema = z.object({
   accountNumber: createDigitsInput(8, 'Enter an 8-digit account number. If yours has 7 digits, start with 0'),
 });
 
-export type BankDetailsFormValues = z.input<typeof bankDetailsFormSchema>;
+type BankDetailsFormValues = z.input<typeof bankDetailsFormSchema>;
 
 /** Formats `123456` as `12-34-56`. */
 export function formatSortCode(sortCode: string): string {

@@ -15,7 +15,7 @@ export interface PayTerms extends WorkedTime {
   ratePence: number;
 }
 
-export interface MileageTerms {
+interface MileageTerms {
   roundTripMiles: number;
   mileageRatePence: number;
 }

@@ -12,7 +12,7 @@ import { getDefaultRateText, getPracticeFormValues } from './shiftFormValues';
 
 type FormChanges = Partial<ShiftFormValues>;
 
-export interface ShiftEditorState {
+interface ShiftEditorState {
   data: AccountData;
   values: ShiftFormValues;
   /** Absent for a new shift. */

@@ -19,7 +19,7 @@ import type { ShiftFormValues } from './shiftForm';
 const USUAL_PRESET_COUNT = 2;
 const SIMILAR_TIME_MINUTES = 60;
 
-export interface TimePreset extends TimeRange {
+interface TimePreset extends TimeRange {
   label: string;
 }
 

@@ -12,7 +12,7 @@ const FORMULA_PATTERN = /^(?!-\d+(\.\d+)?$)(\s*[=+\-@]|[\t\r])/;
 /** `{ pence }` is written as a decimal number of pounds, and null as an empty cell. */
 export type CsvCell = string | number | { pence: number } | null;
 
-export interface CsvColumn<Row> {
+interface CsvColumn<Row> {
   header: string;
   getCell(row: Row): CsvCell;
 }

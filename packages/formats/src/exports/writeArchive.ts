@@ -15,7 +15,7 @@ export interface ArchiveOptions {
   signal: { readonly aborted: boolean };
 }
 
-export type ArchiveResult = { status: 'aborted' } | { status: 'written'; expensesMissingReceipts: Expense[] };
+type ArchiveResult = { status: 'aborted' } | { status: 'written'; expensesMissingReceipts: Expense[] };
 
 function createMissingReceiptsCsv(expenses: readonly Expense[]): string {
   return createCsv<Expense>(

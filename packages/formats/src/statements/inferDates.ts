@@ -5,7 +5,7 @@ import { getCell, getSampleRows } from './readStatementTable';
 import { StatementError } from './StatementError';
 import type { DateOrder, StatementTable } from './types';
 
-export interface DateOrderInference {
+interface DateOrderInference {
   dateOrder: DateOrder;
   /** `assumed` is the day-first default. `doubtful` is a file with signs of another order, which the user must settle. */
   certainty: 'proved' | 'assumed' | 'doubtful';
