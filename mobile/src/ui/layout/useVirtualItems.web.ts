@@ -12,7 +12,7 @@ import type { ListProps } from './listProps';
 
 /** A little below the usual height, because mounting too few items costs a second layout pass. */
 const ESTIMATED_ITEM_HEIGHT = 62;
-const OVERSCAN_ITEM_COUNT = 6;
+const OVERSCAN_ITEM_COUNT = 4;
 
 /** The virtualiser measures the header as its first row, so the item at `index` is in row `index + 1`. */
 const HEADER_ROW = 0;
