@@ -1,6 +1,6 @@
 import { createTestProfile } from '@locumfolio/domain/testing';
 import { screen } from '@testing-library/react-native';
-import { pressButton, renderApp, typeText } from '../../testing';
+import { pressButton, renderApp, typeText, waitForTabTransition } from '../../testing';
 import { createSignOutConfirmation } from './createSignOutConfirmation';
 
 const NEW_PROFILE = createTestProfile({
@@ -18,6 +18,7 @@ describe('profile setup', () => {
     await typeText('Your name', 'Dr Zoë Ng');
     await typeText('Next invoice number', '42');
     await pressButton('Get started');
+    await waitForTabTransition();
 
     expect(await screen.findByRole('heading', { name: 'Good morning' })).toBeOnTheScreen();
     expect(app.getData().profile).toMatchObject({ name: 'Dr Zoë Ng', nextInvoiceNumber: 42, mileagePence: 45 });
