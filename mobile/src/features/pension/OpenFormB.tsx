@@ -73,12 +73,7 @@ export function OpenFormB({ formB, isOutdated, onDirtyChange }: Props) {
           title="This form was changed on another device"
           message="It’s no longer open, so what you’ve entered here hasn’t been saved."
         >
-          <Button
-            label="Discard and show the latest"
-            variant="secondary"
-            size="small"
-            onPress={() => onDirtyChange(false)}
-          />
+          <Button label="Discard and show the latest" size="small" onPress={() => onDirtyChange(false)} />
         </Notice>
       )}
       <FormTextField

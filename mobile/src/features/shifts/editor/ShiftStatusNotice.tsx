@@ -18,7 +18,6 @@ export function ShiftStatusNotice({ shift }: { shift: Shift }) {
         {invoice && (
           <Button
             label={`View ${invoice.number}`}
-            variant="secondary"
             size="small"
             // Pushed in the wide layout too, where opening it beside the list would close the form.
             onPress={() => navigation.push('InvoiceDetail', { invoiceId: invoice.id })}
