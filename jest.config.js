@@ -46,7 +46,6 @@ function createPhoneProject(platform) {
 module.exports = {
   // The default leaves a core unused, which on two cores means running serially.
   maxWorkers: Math.min(availableParallelism(), 4),
-  testSequencer: './dev/scripts/TestSequencer.js',
   testTimeout: 60_000,
   workerIdleMemoryLimit: '1500MB',
   projects: [
