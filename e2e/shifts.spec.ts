@@ -80,6 +80,14 @@ test('keeps the month’s heading above its rows while scrolling', async ({ page
   await expect(page.getByRole('heading', { name: 'December 2026' })).toBeInViewport();
 });
 
+test('ends the diary at its earliest shift', async ({ page, openAccount }) => {
+  await openAccount({ shifts: dailyShifts });
+  await page.getByRole('tab', { name: 'Shifts' }).click();
+  await page.getByRole('button', { name: /^Sat 9 Jan,/ }).hover();
+  await page.mouse.wheel(0, 100_000);
+  await expect(page.getByRole('button', { name: /^Tue 1 Dec,/ })).toBeInViewport();
+});
+
 test('reaches rows beyond the viewport with the Tab key', async ({ page, openAccount }) => {
   await openAccount({ shifts: dailyShifts });
   await page.getByRole('tab', { name: 'Shifts' }).click();

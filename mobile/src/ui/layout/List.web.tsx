@@ -7,6 +7,8 @@ import { useVirtualItems } from './useVirtualItems.web';
 
 // The virtualiser corrects the offset itself when an item above the viewport changes size.
 const SCROLLER_STYLE: CSSProperties = { flex: 1, overflow: 'hidden auto', overflowAnchor: 'none', contain: 'strict' };
+// Without it, the first item's margin would collapse through an empty header and add to `minHeight`.
+const CONTENT_STYLE: CSSProperties = { display: 'flow-root' };
 const STICKY_STYLE: CSSProperties = { position: 'sticky', top: 0, zIndex: 1 };
 
 function RenderedItem<Item>({ item, index, renderItem }: ListItemInfo<Item> & Pick<ListProps<Item>, 'renderItem'>) {
@@ -24,7 +26,7 @@ export function List<Item>({ renderItem, header, emptyState, ...listProps }: Lis
   const scrollPadding = { scrollPaddingTop: listProps.scrollTarget?.offset, scrollPaddingBottom: paddingBottom };
   return (
     <div ref={scrollerRef} style={{ ...SCROLLER_STYLE, ...scrollPadding }}>
-      <div style={{ minHeight: contentHeight, paddingInline: paddingHorizontal, paddingBottom }}>
+      <div style={{ ...CONTENT_STYLE, minHeight: contentHeight, paddingInline: paddingHorizontal, paddingBottom }}>
         <div {...headerProps}>{header ? <ListHeader>{header}</ListHeader> : null}</div>
         {virtualItems.map(({ key, item, index, marginTop, isSticky, measurementProps }) => (
           <div key={key} {...measurementProps} style={{ marginTop, ...(isSticky && STICKY_STYLE) }}>
