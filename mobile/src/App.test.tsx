@@ -13,6 +13,13 @@ describe('navigation', () => {
     expect(await screen.findByRole('heading', { name })).toBeOnTheScreen();
   });
 
+  it('keeps the view of a tab while another tab is open', async () => {
+    await renderApp({ path: '/shifts?view=calendar', records: { shifts: [createTestShift()] } });
+    await pressControl('tab', 'Practices');
+    await pressControl('tab', 'Shifts');
+    expect(await screen.findByRole('radio', { name: 'Calendar' })).toBeChecked();
+  });
+
   it('opens the screen of the notification that launched the app', async () => {
     await renderApp({ services: { notifications: { getLaunchPath: async () => '/settings' } } });
     expect(await screen.findByRole('heading', { name: 'Settings' })).toBeOnTheScreen();

@@ -18,7 +18,8 @@ const Tab = createBottomTabNavigator<TabParams>();
 
 function TabBar({ state, navigation }: BottomTabBarProps) {
   const Bar = useIsWide() ? Sidebar : FloatingTabBar;
-  const selectTab = useCallback((name: string) => navigation.navigate(name), [navigation]);
+  // Without `merge`, navigating clears the tab's params, which hold its view, filters and selection.
+  const selectTab = useCallback((name: string) => navigation.navigate(name, undefined, { merge: true }), [navigation]);
   return <Bar selectedName={state.routeNames[state.index]} onSelect={selectTab} />;
 }
 
