@@ -70,7 +70,7 @@ export function DeleteAccountScreen() {
           <StatusPill tone="danger" label={formatCount(expenses.size, 'expense')} />
         </Row>
         <Text variant="caption" color="textSecondary">
-          Sign out on your other devices first, so that no copy stays on them.
+          Your other devices erase their copies when you next open Locumfolio on them online.
         </Text>
       </Card>
       <RowGroup>
