@@ -1,3 +1,3 @@
-export type { RootParams, ScreenProps, TabParams } from './routes';
+export type { ScreenProps, TabParams } from './routes';
 export { useAppNavigation, useRecordNavigation } from './useAppNavigation';
 export { useDiscardGuard } from './useDiscardGuard';

@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 import { useServices } from '../services/ServicesContext';
 
-export interface PdfState {
+interface PdfState {
   /** Null until the PDF of the current `html` is ready, so an outdated document is never shared. */
   bytes: Uint8Array | null;
   hasFailed: boolean;

@@ -5,7 +5,7 @@ import { World } from './World';
 
 const STEP_COUNT = 120;
 
-export interface RunSummary {
+interface RunSummary {
   actionNames: string[];
   faultNames: string[];
   conflictReasons: string[];

@@ -16,7 +16,7 @@ import { ServerConnection } from './ServerConnection';
 import { SyncScheduler } from './SyncScheduler';
 import { SyncStop } from './SyncStop';
 
-export interface SyncEngineOptions {
+interface SyncEngineOptions {
   userId: string;
   localStore: LocalStore;
   remoteStore: RemoteStore;

@@ -5,5 +5,5 @@ export * from './createSyncEngine';
 export type * from './engineTypes';
 export * from './local/localStore';
 export * from './remoteStore';
-export { attachKind, RECORD_KINDS, type KindedRecord, type SyncedRecord } from './syncedRecords';
+export { attachKind, RECORD_KINDS, type KindedRecord } from './syncedRecords';
 export { calculateRetryDelayMs } from './SyncScheduler';

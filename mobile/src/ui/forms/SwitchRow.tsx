@@ -4,7 +4,7 @@ import { PressableRow } from '../PressableRow';
 import { createStyles } from '../theme';
 import { FieldRow, type FieldLabelProps } from './FieldRow';
 
-export interface SwitchRowProps extends FieldLabelProps {
+interface SwitchRowProps extends FieldLabelProps {
   value: boolean;
   onChange: (value: boolean) => void;
   disabled?: boolean;

@@ -7,7 +7,7 @@ import { ListRow } from '../ListRow';
 import { IconTile } from '../Tile';
 import { Sheet } from './Sheet';
 
-export interface MenuItem {
+interface MenuItem {
   label: string;
   description?: string;
   icon: LucideIcon;

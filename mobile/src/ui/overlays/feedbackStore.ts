@@ -1,7 +1,7 @@
 import { createContext, use, useEffect } from 'react';
 import { createStore, type StoreApi } from 'zustand';
 
-export interface Toast {
+interface Toast {
   message: string;
   tone?: 'success' | 'danger' | 'neutral';
   action?: { label: string; onPress: () => unknown };
@@ -22,7 +22,7 @@ interface Feedback {
   requestConfirmation: (confirmation: Confirmation) => Promise<boolean>;
 }
 
-export interface FeedbackState extends Feedback {
+interface FeedbackState extends Feedback {
   toast: Toast | null;
   confirmation: (Confirmation & { resolveConfirmation: (isConfirmed: boolean) => void }) | null;
 }

@@ -6,9 +6,9 @@ import { sumEarnedPence } from '../shifts/amounts';
 import { listMonthSegments } from './periods';
 import { listRecordsInRange } from './recordsInRange';
 
-export type FinanceRecords = Pick<AccountData, 'shifts' | 'expenses'>;
+type FinanceRecords = Pick<AccountData, 'shifts' | 'expenses'>;
 
-export interface Earnings {
+interface Earnings {
   earnedPence: number;
   /** The part of `earnedPence` from shifts dated after today. */
   unworkedPence: number;

@@ -13,7 +13,7 @@ export interface PracticeWork {
   totalPence: number;
 }
 
-export interface ReadyToInvoice {
+interface ReadyToInvoice {
   /** In order of practice name. */
   groups: PracticeWork[];
   shiftCount: number;

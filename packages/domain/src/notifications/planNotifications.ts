@@ -14,7 +14,7 @@ const NOTICE_TIME = '09:00';
 
 export type NotificationTarget = PensionDeadlineTarget | { kind: 'shift'; shiftId: string };
 
-export interface PlannedNotification {
+interface PlannedNotification {
   id: string;
   /** Epoch milliseconds. */
   timestamp: number;

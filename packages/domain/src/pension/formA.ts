@@ -4,7 +4,7 @@ import type { Invoice, InvoiceLine, InvoicePension } from '../records/invoice';
 import { usesLocumForms } from './pensionRates';
 import type { PensionRecords } from './pensionRecords';
 
-export interface FormA extends InvoicePension {
+interface FormA extends InvoicePension {
   /** Distinct and in order. */
   datesWorked: IsoDate[];
   firstDateWorked: IsoDate;

@@ -8,7 +8,7 @@ import type { FormBRow } from '../records/pensionSubmission';
 import { getFormA, getFormAPension } from './formA';
 import { memoizeByPensionRecords, type PensionRecords } from './pensionRecords';
 
-export interface MonthlyRow {
+interface MonthlyRow {
   month: IsoMonth;
   row: FormBRow;
 }

@@ -21,7 +21,7 @@ export type PensionDeadlineTarget =
   | { kind: 'newInvoice'; practiceId: string };
 
 /** `title` and `detail` name dates and not day counts, so they stay true in a notification scheduled ahead. */
-export interface PensionDeadline {
+interface PensionDeadline {
   id: string;
   title: string;
   detail: string;

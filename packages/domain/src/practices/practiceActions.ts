@@ -7,7 +7,7 @@ import type { PracticeDetails } from './practiceForm';
 
 const PRACTICE_MISSING_MESSAGE = 'This practice has been deleted.';
 
-export interface PracticeInput extends PracticeDetails {
+interface PracticeInput extends PracticeDetails {
   /** The practice to edit. An id that is not in use becomes the new practice's id. */
   practiceId?: string;
 }

@@ -5,7 +5,7 @@ import { calculateOutstandingTotal } from '../invoices/debts';
 import { listOverdueInvoices, listUnpaidInvoices } from '../invoices/invoiceLists';
 import type { AccountData } from '../records/accountData';
 
-export interface PracticeBalance {
+interface PracticeBalance {
   /** The practice's share of Outstanding. */
   owedPence: number;
   invoiceCount: number;

@@ -25,7 +25,7 @@ export const practiceFormSchema = z.object({
   pensionable: z.boolean(),
 });
 
-export type PracticeFormValues = z.input<typeof practiceFormSchema>;
+type PracticeFormValues = z.input<typeof practiceFormSchema>;
 export type PracticeDetails = z.output<typeof practiceFormSchema>;
 
 function formatOptionalPence(amountPence: number | null = null): string {

@@ -7,7 +7,7 @@ import { sumEarnedPence } from '../shifts/amounts';
 import { getWorkedMinutes } from '../shifts/duration';
 import { listPracticeShifts } from '../shifts/indexes';
 
-export interface PracticeStatistics {
+interface PracticeStatistics {
   earnedPence: number;
   /** For the tax year that contains today. */
   taxYearEarnedPence: number;

@@ -11,7 +11,7 @@ import { listPracticeShifts, listShiftsOnDate } from './indexes';
 
 const RECENT_SHIFT_COUNT = 20;
 
-export type ShiftPattern = Pick<Shift, 'start' | 'end' | 'breakMinutes' | 'rateType'>;
+type ShiftPattern = Pick<Shift, 'start' | 'end' | 'breakMinutes' | 'rateType'>;
 export type MileageClaims = Pick<Shift, 'claimMileage' | 'claimTaxMileage'>;
 
 const NO_MILEAGE_CLAIMS: MileageClaims = { claimMileage: false, claimTaxMileage: false };

@@ -13,7 +13,7 @@ import { getTimestamp, readEntries } from './readEntries';
 import { DAY_MS } from './timeZones';
 
 /** Both bounds are inclusive, and apply to the UK date on which an occurrence starts. */
-export interface CalendarRange {
+interface CalendarRange {
   rangeStart: IsoDate;
   rangeEnd: IsoDate;
 }

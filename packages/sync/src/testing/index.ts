@@ -1,4 +1,4 @@
 // Stand-ins for tests, imported as `@locumfolio/sync/testing`.
-export { createMemoryLocalStore, type MemoryLocalStore } from './memoryLocalStore';
+export { createMemoryLocalStore } from './memoryLocalStore';
 export { MemoryServer } from './MemoryServer';
 export * from './testDevices';

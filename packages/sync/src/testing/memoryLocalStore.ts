@@ -1,7 +1,7 @@
 import type { LocalStore } from '../local/localStore';
 import { createTables, listRows, writeTables } from '../local/tables';
 
-export interface MemoryLocalStore extends LocalStore {
+interface MemoryLocalStore extends LocalStore {
   /** While true, every write rejects, as on a full disk. */
   isFailing: boolean;
 }

@@ -5,7 +5,7 @@ import { MAX_RECORDS_PER_PUSH, type RemoteStore, type SyncHead } from '../remote
 import { attachKind, type KindedRecord } from '../syncedRecords';
 
 /** A new account at revision 1, and the things that only the server can do to it. */
-export interface RemoteAccount {
+interface RemoteAccount {
   userId: string;
   store: RemoteStore;
   setEntitlement(entitlement: Entitlement): unknown;
