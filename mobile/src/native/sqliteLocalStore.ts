@@ -16,6 +16,14 @@ const PUT_ROW = `INSERT INTO json_rows (table_name, id, json) VALUES (?, ?, ?)
   ON CONFLICT (table_name, id) DO UPDATE SET json = excluded.json`;
 const REMOVE_ROW = 'DELETE FROM json_rows WHERE table_name = ? AND id = ?';
 
+/** One `£` would make the engine decode a whole page to UTF-16, where ASCII text is only copied. */
+function stringifyAsAscii(row: object): string {
+  return JSON.stringify(row).replace(
+    /[\u0080-\uffff]/g,
+    character => `\\u${character.charCodeAt(0).toString(16).padStart(4, '0')}`,
+  );
+}
+
 async function readAll(database: DB): Promise<LocalRows> {
   const lastRowId = Number((await database.execute(SELECT_LAST_ROW_ID)).rows[0]?.lastRowId ?? 0);
   const rows = Object.fromEntries(TABLE_NAMES.map((table): [string, unknown[]] => [table, []]));
@@ -31,7 +39,7 @@ async function readAll(database: DB): Promise<LocalRows> {
 
 async function writeRows(database: DB, { put = {}, remove = {} }: LocalWrite): Promise<void> {
   const putParameters = TABLE_NAMES.flatMap(
-    table => put[table]?.map(row => [table, row.id, JSON.stringify(row)]) ?? [],
+    table => put[table]?.map(row => [table, row.id, stringifyAsAscii(row)]) ?? [],
   );
   const removeParameters = TABLE_NAMES.flatMap(table => remove[table]?.map(id => [table, id]) ?? []);
   const commands: SQLBatchTuple[] = [];
