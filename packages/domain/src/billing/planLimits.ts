@@ -3,6 +3,7 @@ import type { ActionError, PlanLimit } from '../actions/action';
 import { formatMonth, getMonth, type IsoMonth } from '../core/dates';
 import { applyChanges, type AccountData, type ChangeSet } from '../records/accountData';
 import type { Shift } from '../records/shift';
+import { listShiftsInMonth } from '../shifts/indexes';
 
 export const FREE_SHIFTS_PER_MONTH = 10;
 export const FREE_INVOICE_COUNT = 3;
@@ -20,7 +21,7 @@ function listCreatedRecords<Item extends { id: string; deleted: boolean }>(
 
 /** Every shift dated in `month` counts, drafts included. */
 function isMonthOverLimit(shifts: AccountData['shifts'], month: IsoMonth): boolean {
-  return [...shifts.values()].filter(shift => getMonth(shift.date) === month).length > FREE_SHIFTS_PER_MONTH;
+  return listShiftsInMonth(shifts, month).length > FREE_SHIFTS_PER_MONTH;
 }
 
 /**
