@@ -35,13 +35,11 @@ const gapStyles = StyleSheet.create(mapValues(spacing, size => ({ rowGap: size, 
 const alignStyles = StyleSheet.create({
   'flex-start': { alignItems: 'flex-start' },
   center: { alignItems: 'center' },
-  'flex-end': { alignItems: 'flex-end' },
   baseline: { alignItems: 'baseline' },
   stretch: { alignItems: 'stretch' },
 });
 const justifyStyles = StyleSheet.create({
   center: { justifyContent: 'center' },
-  'flex-end': { justifyContent: 'flex-end' },
   'space-between': { justifyContent: 'space-between' },
 });
 const styles = StyleSheet.create({
